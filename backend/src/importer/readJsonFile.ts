@@ -1,0 +1,23 @@
+import { readFile } from 'node:fs/promises';
+import { z } from 'zod';
+import { createFileError } from './fileError.ts';
+
+async function readJsonValue(filePath: string): Promise<unknown> {
+  try {
+    // TextDecoder drops the byte order mark that Windows editors add.
+    return JSON.parse(new TextDecoder().decode(await readFile(filePath)));
+  } catch (error) {
+    throw createFileError(filePath, 'UTF-8 JSON', error);
+  }
+}
+
+export async function readJsonFile<Value>(
+  filePath: string,
+  schema: z.ZodType<Value>,
+): Promise<Value> {
+  const result = schema.safeParse(await readJsonValue(filePath));
+  if (!result.success) {
+    throw new Error(`${filePath} is invalid:\n${z.prettifyError(result.error)}`);
+  }
+  return result.data;
+}
