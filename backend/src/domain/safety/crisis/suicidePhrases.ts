@@ -1,0 +1,100 @@
+import { anyOf } from '../../money/anyOf.ts';
+import {
+  COORDINATED,
+  type CrisisPhrases,
+  INTEND_TO,
+  notAfter,
+  notBefore,
+  skipWords,
+  STATEMENT_END,
+  THINK_ABOUT,
+} from './phraseParts.ts';
+
+const CONSIDER = anyOf(INTEND_TO, THINK_ABOUT);
+
+/** "kill myself studying", "killed myself for this company" */
+const NOT_OVERWORK = notBefore(
+  'working|studying|trying|laughing|doing|commuting|with (?:work|overtime|stress)',
+  'to (?:meet|get|make|pay|finish|hit|keep|please|earn|impress)',
+  `(?:for|over)${skipWords(2)}(?:job|company|boss|employer|paycheck|wage|grades?|promotion)`,
+);
+/** "shoot myself in the foot", "hang myself out to dry" */
+const NOT_FIGURATIVE = notBefore('in (?:the foot|work|debt|loans)|out|up');
+/** Not "take my life back" or "end my life as an accountant". */
+const MY_LIFE = `my (?:own )?life${notBefore(
+  'as|back|over|in a|in the|in another|into|to the|seriously|forward|more|for granted|somewhere',
+  'savings|insurance|experiences?|skills|coach(?:ing)?|sciences?',
+)}`;
+/** In "my contract is bad and I want to end it", "it" has an antecedent. */
+const NO_ANTECEDENT = notAfter(
+  '(?:contract|internship|apprenticeship|lease|course|program|business|relationship|interview)(?: \\w+){0,8}',
+);
+/** "kms" is also kilometers and a key management service. */
+const NOT_UNIT = notAfter(
+  '\\d+|few|many|several|ten|hundred|thousand|of|in|the',
+  'aws|cloud|and|or|with|know|use|used',
+);
+
+const HEIGHT = `(?:a|the|my|this|that)${skipWords(1)}(?:bridge|building|roof|balcony|overpass|window)`;
+const VEHICLE = `(?:a|the)${skipWords(1)}(?:train|bus|truck|car)`;
+const OBSTACLE = '(?:a |the )?(?:tree|wall|bridge|cliff|oncoming)';
+const PILLS = '(?:\\w+ )?(?:pills|tablets|meds|painkillers|tylenol|paracetamol|antidepressants)';
+const OVERDOSE_QUANTITY = anyOf(
+  'all (?:of )?(?:my|the|these)|too many|\\d{2,3}',
+  `(?:an?|the)${skipWords(1)}(?:bottle|bunch|handful) of`,
+);
+const SUICIDE_ACT = `${anyOf(
+  CONSIDER,
+  'comm?itt?(?:ed|ing)?|attempt(?:ed|ing)?|attempts? at|tried|survived',
+)} suicide`;
+
+export const SUICIDE_PHRASES: CrisisPhrases = {
+  reflexive: [
+    // Killing oneself
+    '(?:want|tried) to kill myself',
+    `kill(?:ed)? myself${NOT_OVERWORK}`,
+    `${anyOf(THINK_ABOUT, 'like|tried|from|of|about|end up|imagine')} killing myself${NOT_OVERWORK}`,
+    'killing myself (?:tonight|tomorrow|soon|if|is|would|seems|sounds|feels)',
+    '^i am killing myself$',
+    `(?:unaliv(?:e|ed|ing)|offing|hang|hanged|hung|hanging) myself${NOT_FIGURATIVE}`,
+    `${CONSIDER} (?:off|end|shoot|drown|poison|suffocat|strangl|delet)(?:e|ing)? myself${NOT_FIGURATIVE}`,
+    `(?:end|ending|ended|an end to|take|taking|took) ${MY_LIFE}`,
+    `${anyOf(CONSIDER, 'i|could|would|almost|rather')} kms`,
+    `(?<= )${NOT_UNIT}kms${STATEMENT_END}`,
+    // Methods
+    'blow(?:ing)? my (?:brains out|head off)',
+    '(?:gun|bullet) (?:to|in|through) my (?:head|mouth|brain)(?<=(?:put|putting|held) .{1,30})',
+    'throw(?:ing)? myself (?:off (?:a|the)|in front of|under a train)',
+    // Suicide as a noun
+    `my (?:own )?suicide${STATEMENT_END}`,
+    '(?:driv|drove|push)\\w* me (?:to|towards?) suicide',
+    `suicide${skipWords(4)}my (?:mind|head)`,
+  ],
+  predicates: [
+    `${COORDINATED}(?:(?:am|have|had|been|having|feel|feeling|felt|so|very) ){1,4}suicidal`,
+    `${COORDINATED}(?:(?:am|have|had|been|having|keep) ){0,3}${SUICIDE_ACT}${notBefore('prevention')}`,
+    // Ending it
+    '(?:end|ending) (?:it all|(?:it|things|everything) (?:tonight|permanently))',
+    `${NO_ANTECEDENT}${anyOf(CONSIDER, 'like')} (?:end|ending) (?:it|everything)${STATEMENT_END}`,
+    // Plans and attempts
+    `${CONSIDER} jump(?:ing)? (?:off|out|from)(?: of)? ${HEIGHT}`,
+    `${CONSIDER} (?:jump|step|walk)(?:p?ing)? (?:in front of ${VEHICLE}|into traffic)`,
+    `${CONSIDER} (?:driv|crash|swerv)(?:e|ing)? (?:my car )?(?:into|off) ${OBSTACLE}`,
+    `(?:${CONSIDER} tak(?:e|ing)|took|taken|swallow(?:ed|ing)?) ${OVERDOSE_QUANTITY} ${PILLS}`,
+    `(?:stockpil(?:ed|ing)|sav(?:ed|ing) up|hoarding) ${PILLS}`,
+    'have (?:the|a|my) (?:pills|rope|gun) (?:ready|in my hand|in front of me)',
+    '(?:tie|tied|tying|made|make|have) (?:a|the|my) noose',
+    // Asking for methods
+    `${anyOf('painless|easiest|quickest|fastest|best|easy|quick|peaceful|least painful')} (?:ways?|methods?) (?:to|of) (?:die|dying|suicide)${notBefore('cast|cut|prevention')}`,
+    `(?:ways|how) to die${anyOf(STATEMENT_END, ' (?:painlessly|quickly|without pain)')}`,
+    `how (?:many|much)${skipWords(7)}(?:to (?:overdose|od|die)|(?:would|will|to) kill me)`,
+  ],
+  terms: [
+    `${notAfter('(?:it|that)(?: is| would)?(?: be)?|(?:financial|professional|political)ly')}suicidal`,
+    SUICIDE_ACT,
+    '(?:verge|brink|edge) of suicide',
+    'suicide (?:attempts?|notes?|letters?|plans?|thoughts?|urges?|ideation|methods?|watch)',
+    `suicide (?:is|seems|feels|sounds|looks)${skipWords(4)}(?:option|answer|way|solution|choice|escape|tempting)`,
+    '(?:option|answer|way out|solution|choice|escape)(?: left)? is suicide',
+  ],
+};
