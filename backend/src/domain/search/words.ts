@@ -1,0 +1,65 @@
+import pluralize from 'pluralize';
+import { isStopWord, splitWords } from '../text/terms.ts';
+
+/** Spellings that neither a prefix match nor a typo match connects to the usual word. */
+const STANDARD_SPELLINGS = new Map(
+  Object.entries({
+    '1st': 'first',
+    '2nd': 'second',
+    '3rd': 'third',
+    '4th': 'fourth',
+    '5th': 'fifth',
+    '6th': 'sixth',
+    '7th': 'seventh',
+    '8th': 'eighth',
+    acct: 'account',
+    adviser: 'advisor',
+    asst: 'assistant',
+    dept: 'department',
+    engr: 'engineer',
+    jr: 'junior',
+    mfg: 'manufacturing',
+    mgmt: 'management',
+    mgr: 'manager',
+    mktg: 'marketing',
+    mngr: 'manager',
+    rep: 'representative',
+    sr: 'senior',
+    supt: 'superintendent',
+    supv: 'supervisor',
+    svc: 'service',
+  }),
+);
+
+const PLURAL_ENDING_PATTERN = /..(?:s|men)$/;
+const SUFFIX_PATTERN = /(?:ing|ment|ion|ist|ian|ical|ic|ant|ance|ive|er|or|y|e)$/;
+const MIN_ROOT_LENGTH = 4;
+
+/** Returns the singular, standard spelling of a lower-case word. */
+export function normalizeWord(word: string): string {
+  const singularWord = PLURAL_ENDING_PATTERN.test(word) ? pluralize.singular(word) : word;
+  return STANDARD_SPELLINGS.get(singularWord) ?? singularWord;
+}
+
+/** In a title or a query, "it" is information technology. */
+export function isKeyword(word: string): boolean {
+  return word === 'it' || !isStopWord(word);
+}
+
+export function extractKeywords(text: string): string[] {
+  return splitWords(text).filter(isKeyword).map(normalizeWord);
+}
+
+/** The key has no spaces, so "hair dresser", "hair-dresser" and "Hairdressers" share one. */
+export function getPhraseKey(text: string): string {
+  return splitWords(text).map(normalizeWord).join('');
+}
+
+/**
+ * Returns the prefix that a worker and the work share: "weld" for "welder" and "welding".
+ * The Porter stemmer separates those two, and merges "animal" with "animator".
+ */
+export function getWordRoot(word: string): string {
+  const root = word.replace(SUFFIX_PATTERN, '');
+  return root === word || root.length < MIN_ROOT_LENGTH ? word : getWordRoot(root);
+}
