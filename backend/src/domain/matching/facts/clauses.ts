@@ -1,0 +1,75 @@
+import type { FactContent } from '../../../schemas/memory.ts';
+import { parseSentiment } from '../../memory/sentiment.ts';
+import { collapseWhitespace } from '../../text/text.ts';
+
+/** `weakness` is "bad at math"; `neutral` is "doesn't mind blood" or "no experience in sales". */
+type Stance = 'positive' | 'dislike' | 'weakness' | 'neutral';
+
+/** One thing that a fact says: "loves animals but hates blood" has two. */
+export interface Clause {
+  fact: FactContent;
+  /** The user's words without the verb that introduces them: "animals". */
+  subject: string;
+  stance: Stance;
+}
+
+const SEPARATOR_PATTERN =
+  /[,;] ?|\. | (?:and|or|but) | (?=(?:without|with no|instead of|rather than) )/i;
+const CAREER_CHANGE_PATTERN =
+  /\b(?:(?:switch|mov|transition|chang|pivot)\w{0,3} (?:careers? )?(?:away )?(?:from|out of)|leave|quit) (.{1,60}?) (?:to|into|for|and) /i;
+/** The user's own family, which must not read as an interest in working with children. */
+const FAMILY_PATTERN =
+  /\b(?:(?:my|her|his|their|our|has|have|raising|time (?:with|for)|home with|provide for|two|three|four|\d) (?:the |own |young |little |small )?(?:kids?|child(?:ren)?|bab(?:y|ies)|toddlers?|teens?)|(?:afford|needs?|find|pay for) childcare)\b/gi;
+const FILLER_PATTERN =
+  /^(?:(?:and|but|i|i['’]m|i['’]d|is|am|has|have|also|really|very|would (?:like|love)|wants?|hopes?|plans? to|needs?|to|a|an) )+/i;
+
+const STANCE_PATTERNS: [Stance, RegExp][] = [
+  [
+    'neutral',
+    /^(?:do(?:es)?(?:n['’]?t| not) (?:mind|know|have|care)|not (?:afraid|scared|sure|bothered)|no (?:experience|background|problem)|never (?:worked|studied|tried))\b/i,
+  ],
+  [
+    'weakness',
+    /^(?:(?:bad|terrible|poor|weak|not (?:very |so |that )?(?:good|great|strong)) (?:at|with|in)|struggles? (?:with|in)) /i,
+  ],
+  [
+    'dislike',
+    /^(?:do(?:es)?(?:n['’]?t| not) want|never wants?|no longer wants?|not|no|with no|without|instead of|rather than|avoids?|leave|quit|stop|(?:get|stay) (?:out of|away from)|(?:tired|sick|afraid|scared) of|(?:burn(?:ed|t) out|bored) (?:on|of|from|in|by|with)|allergic to|squeamish (?:about|around)) /i,
+  ],
+  [
+    'positive',
+    /^(?:(?:good|great|skilled|experienced|proficient|fluent|strong|excels) (?:at|with|in)|(?:passionate|curious|cares?) about|fascinated by|interest in|into|prefers?|knows?|considering) /i,
+  ],
+];
+const NEGATION_PATTERN = /\b(?:not|never)\b|n['’]t\b/i;
+
+function parseClause(text: string, inheritedStance: Stance): Omit<Clause, 'fact'> {
+  const statement = text.replace(FILLER_PATTERN, '');
+  const sentiment = parseSentiment(statement);
+  if (sentiment.isDislike !== null) {
+    // `sentiment.subject` is lower case; the same characters of `statement` keep "UX" as typed.
+    const subject = statement.slice(-sentiment.subject.length);
+    return { subject, stance: sentiment.isDislike ? 'dislike' : 'positive' };
+  }
+  for (const [stance, pattern] of STANCE_PATTERNS) {
+    if (pattern.test(statement)) return { subject: statement.replace(pattern, ''), stance };
+  }
+  const isNegated = inheritedStance === 'positive' && NEGATION_PATTERN.test(statement);
+  return { subject: statement, stance: isNegated ? 'neutral' : inheritedStance };
+}
+
+/** A clause without a verb of its own continues the stance of the one before it. */
+export function splitClauses(fact: FactContent): Clause[] {
+  const texts = collapseWhitespace(fact.text)
+    .replace(FAMILY_PATTERN, 'relatives')
+    .replace(CAREER_CHANGE_PATTERN, ', leave $1, interested in ')
+    .replace(/[.!]$/, '')
+    .split(SEPARATOR_PATTERN);
+  const clauses: Clause[] = [];
+  for (const text of texts) {
+    const inheritedStance = clauses.at(-1)?.stance ?? (fact.isDislike ? 'dislike' : 'positive');
+    const { subject, stance } = parseClause(text.trim(), inheritedStance);
+    clauses.push({ fact, subject: subject.replace(FILLER_PATTERN, ''), stance });
+  }
+  return clauses;
+}

@@ -1,0 +1,58 @@
+import type { CareerRecord } from '../../schemas/catalog.ts';
+import type { SearchIndex } from '../search/searchIndex.ts';
+import { getProgram, isPhysician, isSupervisory, type Program } from './entryRequirements.ts';
+import { createPostingIndex, listRatedFeatures, type PostingIndex } from './features.ts';
+import { createInterestVector } from './interestVector.ts';
+import { scoreMarket } from './market.ts';
+import { createVocabulary, type Vocabulary } from './vocabulary.ts';
+
+/** A career with everything about it that depends on no fact. */
+export interface CareerEntry {
+  career: CareerRecord;
+  /** The career's index in `MatchingIndex.entries` and in every array of strengths. */
+  careerIndex: number;
+  interestVector: number[] | null;
+  marketScore: number;
+  program: Program | null;
+  isPhysician: boolean;
+  isSupervisory: boolean;
+}
+
+export interface MatchingIndex {
+  entries: CareerEntry[];
+  entriesById: Map<string, CareerEntry>;
+  features: PostingIndex;
+  vocabulary: Vocabulary;
+  searchIndex: SearchIndex;
+}
+
+export function createMatchingIndex(
+  careers: CareerRecord[],
+  searchIndex: SearchIndex,
+): MatchingIndex {
+  // Ties in a ranking go to the earlier entry, so the order must not depend on the caller.
+  const sortedCareers = careers.toSorted((first, second) => (first.id < second.id ? -1 : 1));
+  const entries = sortedCareers.map((career, careerIndex) => ({
+    career,
+    careerIndex,
+    interestVector: createInterestVector(career.figures.interestScores),
+    marketScore: scoreMarket(career),
+    program: getProgram(career),
+    isPhysician: isPhysician(career),
+    isSupervisory: isSupervisory(career),
+  }));
+  const features = createPostingIndex(sortedCareers, listRatedFeatures);
+  return {
+    entries,
+    entriesById: new Map(entries.map((entry) => [entry.career.id, entry])),
+    features,
+    vocabulary: createVocabulary(sortedCareers, features),
+    searchIndex,
+  };
+}
+
+export function requireEntry(index: MatchingIndex, career: CareerRecord): CareerEntry {
+  const entry = index.entriesById.get(career.id);
+  if (!entry) throw new Error(`career.id must be in the matching index; received ${career.id}`);
+  return entry;
+}

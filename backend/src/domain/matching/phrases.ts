@@ -1,0 +1,38 @@
+import { stemmer } from 'stemmer';
+import { createWordSet, isStopWord, splitWords } from '../text/terms.ts';
+
+const MAX_PHRASE_TERM_COUNT = 4;
+
+/** Words that share a stem with an unrelated topic: "animation" with "animals". */
+const UNSTEMMED_WORDS = createWordSet(`
+  accountability accountable activism activities activity animation animator anime busy
+  communicating communication communications communicator engine engines experience experienced
+  experiences hospitality market markets officer organic patients personality physics plant polite
+  secure trains
+`);
+
+/** Like `extractTerms`, but keeps `UNSTEMMED_WORDS` whole. */
+export function extractTopicTerms(text: string): string[] {
+  return splitWords(text.replace(/\bIT\b/g, 'information technology'))
+    .filter((word) => !isStopWord(word))
+    .map((word) => (UNSTEMMED_WORDS.has(word) ? `=${word}` : stemmer(word)));
+}
+
+export function getPhraseKey(phrase: string): string {
+  return extractTopicTerms(phrase).join(' ');
+}
+
+/** The entries of the longest phrases in `terms` that do not overlap, from left to right. */
+export function findPhrases<Entry>(entriesByKey: Map<string, Entry>, terms: string[]): Entry[] {
+  const entries: Entry[] = [];
+  for (let start = 0; start < terms.length; start += 1) {
+    for (let end = Math.min(terms.length, start + MAX_PHRASE_TERM_COUNT); end > start; end -= 1) {
+      const entry = entriesByKey.get(terms.slice(start, end).join(' '));
+      if (entry === undefined) continue;
+      entries.push(entry);
+      start = end - 1;
+      break;
+    }
+  }
+  return entries;
+}

@@ -1,0 +1,90 @@
+import type { CareerCategory } from '../../schemas/careerEnums.ts';
+import type { CareerRecord } from '../../schemas/catalog.ts';
+import { limitNameSchema, type LimitName } from '../../schemas/fit.ts';
+import { assessFit, type FitAssessment } from './assessFit.ts';
+import { isDisliked } from './factors/interests.ts';
+import { findStrongestTopic } from './facts/topics.ts';
+import { listBrokenLimitNames } from './limits.ts';
+import type { CareerEntry, MatchingIndex } from './matchingIndex.ts';
+import { computeRankScore } from './rankScore.ts';
+import { isLongTermOption, lacksRequiredExperience } from './requiredExperience.ts';
+import { selectVaried } from './selectVaried.ts';
+import { estimateTraining, getTotalMonths } from './training.ts';
+import type { UserProfile } from './userProfile.ts';
+
+interface RecommendationOptions {
+  limit: number;
+  /** Missing or empty means every category. */
+  categories?: CareerCategory[];
+}
+
+export interface RecommendationResult {
+  recommendations: { career: CareerRecord; assessment: FitAssessment }[];
+  /** False when no interest, trait or experience is known; limits and dislikes still apply. */
+  isPersonalized: boolean;
+  /** The limits to relax when they leave no career; otherwise empty. */
+  blockingLimits: LimitName[];
+}
+
+function isSuggestible(profile: UserProfile, entry: CareerEntry): boolean {
+  return (
+    entry.career.figures.blsCode !== profile.currentCareer?.figures.blsCode &&
+    !isDisliked(profile, entry) &&
+    (!lacksRequiredExperience(profile, entry) || isLongTermOption(profile, entry))
+  );
+}
+
+/** Each limit that is the only obstacle to some career, else the limits that every career breaks. */
+function findBlockingLimits(brokenLimitsByCareer: LimitName[][]): LimitName[] {
+  const minCount = Math.min(...brokenLimitsByCareer.map(({ length }) => length));
+  return limitNameSchema.options.filter((name) =>
+    brokenLimitsByCareer.some((names) => names.length === minCount && names.includes(name)),
+  );
+}
+
+function hasPersonalFacts({
+  interestVector,
+  interests,
+  traits,
+  jobs,
+  studies,
+  skills,
+}: UserProfile): boolean {
+  return (
+    interestVector !== null ||
+    [interests, traits, jobs, studies, skills].some(({ length }) => length > 0)
+  );
+}
+
+export function recommendCareers(
+  index: MatchingIndex,
+  profile: UserProfile,
+  { limit, categories = [] }: RecommendationOptions,
+): RecommendationResult {
+  const options = index.entries
+    .filter(({ career }) => categories.length === 0 || categories.includes(career.category))
+    .filter((entry) => isSuggestible(profile, entry))
+    .map((entry) => {
+      const training = estimateTraining(index, profile, entry);
+      const brokenLimits = listBrokenLimitNames(profile, entry.career, getTotalMonths(training));
+      return { entry, training, brokenLimits };
+    });
+  const candidates = options
+    .filter(({ brokenLimits }) => brokenLimits.length === 0)
+    .map(({ entry, training }) => ({
+      entry,
+      rankScore: computeRankScore(profile, entry, training),
+      leadingInterest: findStrongestTopic(profile.interests, entry),
+    }));
+  return {
+    recommendations: selectVaried(candidates, limit).map(({ career }) => ({
+      career,
+      assessment: assessFit(index, profile, career),
+    })),
+    isPersonalized: hasPersonalFacts(profile),
+    blockingLimits:
+      candidates.length > 0
+        ? []
+        : findBlockingLimits(options.map(({ brokenLimits }) => brokenLimits)),
+  };
+}

@@ -1,0 +1,64 @@
+import { compareEducationLevels } from '../careers/education.ts';
+import { isNeighboringSupervisor, isNextRole, isRelatedCareer } from './carryOver.ts';
+import type { Job } from './facts/jobs.ts';
+import { getStrength } from './facts/topics.ts';
+import type { CareerEntry } from './matchingIndex.ts';
+import type { UserProfile } from './userProfile.ts';
+
+const MIN_RELATED_STRENGTH = 0.45;
+const MIN_FIELD_EXPERIENCE_STRENGTH = 0.6;
+/** Somebody this far into a job can plan for a role that asks for five years. */
+const MIN_SENIOR_JOB_MONTHS = 36;
+const CHIEF_EXECUTIVE_BLS_CODE = '11-1011';
+
+/** Roles reached after years in a graduate profession: IT manager, art director, judge. */
+function isSeniorRole({ career: { figures } }: CareerEntry): boolean {
+  return (
+    figures.experienceLevel === 'five_years_or_more' &&
+    compareEducationLevels(figures.educationLevel, 'bachelor') >= 0
+  );
+}
+
+/** Roles filled only from the rank below: chief executive, judge, principal, police supervisor. */
+function isPromotionOnly(entry: CareerEntry): boolean {
+  const { category, isLicenseRequired, figures } = entry.career;
+  if (figures.blsCode === CHIEF_EXECUTIVE_BLS_CODE) return true;
+  if (category === 'law_public_safety') return entry.isSupervisory || isSeniorRole(entry);
+  return isSeniorRole(entry) && isLicenseRequired === true;
+}
+
+function isQualifyingJob(job: Job, target: CareerEntry): boolean {
+  if (job.entry === target) return true;
+  const needsFiveYears = target.career.figures.experienceLevel === 'five_years_or_more';
+  if (needsFiveYears && job.months !== null && job.months < MIN_SENIOR_JOB_MONTHS) return false;
+  if (isNextRole(job.entry, target)) return true;
+  if (isPromotionOnly(target)) return false;
+  const isSameCategory = job.entry.career.category === target.career.category;
+  if (isSeniorRole(target)) return isSameCategory && isRelatedCareer(job.entry, target);
+  if (isNeighboringSupervisor(job.entry, target)) return true;
+  return (
+    (isSameCategory || !target.isSupervisory) && getStrength(job, target) >= MIN_RELATED_STRENGTH
+  );
+}
+
+/** True when entry takes experience in a related job and no fact shows any. */
+export function lacksRequiredExperience(profile: UserProfile, entry: CareerEntry): boolean {
+  if (entry.career.figures.experienceLevel === 'none') return false;
+  if (profile.jobs.some((job) => isQualifyingJob(job, entry))) return false;
+  if (isSeniorRole(entry) || isPromotionOnly(entry)) return true;
+  return !profile.skills.some(
+    (skill) =>
+      skill.fact.category === 'experience' &&
+      getStrength(skill, entry) >= MIN_FIELD_EXPERIENCE_STRENGTH,
+  );
+}
+
+/**
+ * Whether a career is worth suggesting to somebody who has yet to gain its experience, as chef is
+ * to a student who loves cooking. A training limit leaves no time for that.
+ */
+export function isLongTermOption(profile: UserProfile, entry: CareerEntry): boolean {
+  if (isSeniorRole(entry) || isPromotionOnly(entry)) return false;
+  if (profile.maxTrainingMonths !== null) return false;
+  return !entry.isSupervisory || (profile.jobs.length === 0 && entry.career.id.startsWith('11-'));
+}
