@@ -1,0 +1,52 @@
+import { anyOf } from '../../money/anyOf.ts';
+import {
+  createRule,
+  DEGREE_ADVERB,
+  formatItem,
+  ITEM,
+  type StatementRule,
+} from './statementRule.ts';
+
+const INTERESTED_IN =
+  DEGREE_ADVERB +
+  anyOf(
+    'interested in|into|passionate about|fascinated (?:by|with)|drawn to|keen on|obsessed with',
+    'a (?:big |huge )?fan of',
+  );
+
+function createInterestRule(verb: string, noteVerb: string, isDislike: boolean): StatementRule {
+  return createRule(`(?:${verb}) ${ITEM}`, ({ item }) => ({
+    category: 'interests',
+    text: `${noteVerb} ${formatItem(item)}`,
+    isDislike,
+  }));
+}
+
+/** The verb of the note, and the user's ways to say it. */
+const LIKES = {
+  loves: '(?:do )?(?:loves?|luv|adore)|have loved',
+  likes: '(?:do )?likes?|have liked|my favou?rite subjects? (?:is|are)',
+  enjoys: '(?:do )?enjoys?|have enjoyed|my (?:hobby is|hobbies (?:are|include))',
+  prefers: 'prefer',
+  'interested in': anyOf(
+    `(?:am |is |have been )?${INTERESTED_IN}`,
+    'have (?:a passion for|an interest in)|care about',
+    'my (?:main )?(?:passion|interest)s? (?:is|are|include)',
+  ),
+};
+const DISLIKES = {
+  hates: 'hates?|have hated|despise|detest|loathe|can not stand',
+  dislikes:
+    'dislikes?|(?:do not|no longer) (?:like|enjoy|love)|(?:have )?never (?:liked|enjoyed)|(?:am )?(?:so )?(?:tired|sick) of',
+  'not interested in': anyOf(
+    `(?:am )?(?:not|no longer) ${INTERESTED_IN}`,
+    '(?:have )?no interest in',
+    '(?:do not|never) want to (?:work in|go into)',
+    'want (?:to get )?out of',
+  ),
+};
+
+export const INTEREST_RULES = [
+  ...Object.entries(LIKES).map(([noteVerb, verb]) => createInterestRule(verb, noteVerb, false)),
+  ...Object.entries(DISLIKES).map(([noteVerb, verb]) => createInterestRule(verb, noteVerb, true)),
+];
