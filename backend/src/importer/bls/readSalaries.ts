@@ -15,8 +15,8 @@ import { readTable } from '../workbook/readTable.ts';
 const TOP_CODE_MARKER = '#';
 const TOP_CODE_AMOUNTS: Record<SalaryPeriod, number> = { year: 239_200, hour: 115 };
 
-const NATIONAL_AREA_TYPE = 1;
-const STATE_AREA_TYPE = 2;
+/** The state file also covers territories, as AREA_TYPE 3. */
+const AREA_TYPES = { national: [1], state: [2, 3] };
 
 const SALARY_FIGURES = ['low', 'median', 'high'] as const;
 
@@ -71,21 +71,22 @@ function buildSalary(row: SalaryRow): Salary | null {
 /** Summary rows are dropped because some repeat the code of a detailed row. */
 async function readDetailedRows(
   filePath: string,
-  areaType: number,
-  areaName: string,
+  scope: keyof typeof AREA_TYPES,
 ): Promise<SalaryRow[]> {
   const rows = (await readTable(filePath, rowSchema)).filter(
-    (row) => row.O_GROUP === 'detailed' && row.AREA_TYPE === areaType,
+    (row) => row.O_GROUP === 'detailed' && AREA_TYPES[scope].includes(row.AREA_TYPE),
   );
   if (rows.length === 0) {
-    throw new Error(`${filePath} has no detailed ${areaName} rows (AREA_TYPE ${areaType})`);
+    throw new Error(
+      `${filePath} has no detailed ${scope} rows (AREA_TYPE ${AREA_TYPES[scope].join(' or ')})`,
+    );
   }
   return rows;
 }
 
 /** Returns the national salary of each BLS code, null where BLS withholds it. */
 export async function readNationalSalaries(filePath: string): Promise<Map<string, Salary | null>> {
-  const rows = await readDetailedRows(filePath, NATIONAL_AREA_TYPE, 'national');
+  const rows = await readDetailedRows(filePath, 'national');
   return indexRows(
     filePath,
     rows.map((row) => [row.OCC_CODE, buildSalary(row)]),
@@ -96,7 +97,7 @@ export async function readNationalSalaries(filePath: string): Promise<Map<string
 export async function readStateSalaries(
   filePath: string,
 ): Promise<Map<string, Record<string, Salary>>> {
-  const rows = await readDetailedRows(filePath, STATE_AREA_TYPE, 'state');
+  const rows = await readDetailedRows(filePath, 'state');
   const uniqueRows = indexRows(
     filePath,
     rows.map((row) => [`${row.OCC_CODE} in ${row.PRIM_STATE}`, row]),

@@ -10,7 +10,10 @@ const MISSING_VALUE_MARKERS = ['*', '**', '—', '–', '-', ''];
 
 /** Reduces a header or category label to its lower-case letters and digits. */
 export function normalizeLabel(label: string): string {
-  return label.toLowerCase().replace(/[^a-z0-9]/g, '');
+  return label
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]/gu, '');
 }
 
 export const optionalTextCell = z.string();

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import readExcelFile, { type Row, type Sheet } from 'read-excel-file/node';
 import type { z } from 'zod';
+import { collapseWhitespace } from '../../domain/text/text.ts';
 import { createFileError } from '../fileError.ts';
 import { normalizeLabel } from './cells.ts';
 
@@ -18,9 +19,7 @@ interface Header {
 }
 
 function formatCell(cell: Row[number] | undefined): string {
-  return String(cell ?? '')
-    .replace(/\s+/g, ' ')
-    .trim();
+  return collapseWhitespace(String(cell ?? ''));
 }
 
 async function readSheets(filePath: string): Promise<Sheet[]> {
