@@ -1,0 +1,4 @@
+CREATE TABLE careers (
+  id CHAR(10) NOT NULL PRIMARY KEY,
+  record JSON NOT NULL
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

@@ -1,0 +1,4 @@
+CREATE TABLE counselors (
+  id VARCHAR(40) NOT NULL PRIMARY KEY,
+  record JSON NOT NULL
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;

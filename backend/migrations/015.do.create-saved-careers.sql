@@ -1,0 +1,7 @@
+CREATE TABLE saved_careers (
+  user_id CHAR(36) CHARACTER SET ascii COLLATE ascii_bin NOT NULL,
+  career_id CHAR(10) NOT NULL,
+  saved_at DATETIME(3) NOT NULL,
+  PRIMARY KEY (user_id, career_id),
+  FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE
+) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;
