@@ -11,6 +11,7 @@ export const fitScoreSchema = z.object({
   fitLabel: fitLabelSchema,
   isFirstGuess: z.boolean().describe('No factor was known when the score was given.'),
 });
+export type LabeledFitScore = z.infer<typeof fitScoreSchema>;
 
 const fitFactorSchema = z
   .object({

@@ -6,6 +6,8 @@ export const MAX_PLAN_COUNT = 10;
 export const MAX_PLAN_STEP_COUNT = 30;
 export const MAX_PLAN_STEP_LENGTH = 200;
 export const MAX_PLAN_TITLE_LENGTH = 80;
+export const MIN_PROPOSED_STEP_COUNT = 4;
+export const MAX_PROPOSED_STEP_COUNT = 8;
 
 /** In chronological order. */
 export const timeframeSchema = z

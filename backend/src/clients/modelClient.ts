@@ -1,0 +1,17 @@
+import type { ExtractionContext, ReplyContext } from '../domain/replies/replyContext.ts';
+
+/** Both methods stop and throw when `signal` aborts. */
+export interface ModelClient {
+  /**
+   * Yields the `counselor_reply` JSON in fragments. An empty fragment means that the model is
+   * working without output, as when it reasons.
+   */
+  stream(context: ReplyContext, signal: AbortSignal): AsyncIterable<string>;
+  /** Returns the `memory_facts` JSON, not yet validated. */
+  extractFacts(context: ExtractionContext, signal: AbortSignal): Promise<string>;
+}
+
+/** The model service's content filter flagged the conversation for self-harm. */
+export class SelfHarmFilterError extends Error {
+  override readonly name = 'SelfHarmFilterError';
+}

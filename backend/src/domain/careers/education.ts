@@ -1,0 +1,17 @@
+import { educationLevelSchema, type EducationLevel } from '../../schemas/careerEnums.ts';
+
+/** Noun phrases that follow "has" or "needs". */
+export const EDUCATION_PHRASES: Record<EducationLevel, string> = {
+  none: 'no diploma',
+  high_school: 'a high school diploma',
+  certificate: 'a certificate',
+  associate: 'an associate’s degree',
+  bachelor: 'a bachelor’s degree',
+  master: 'a master’s degree',
+  doctorate: 'a doctoral or professional degree',
+};
+
+/** Positive when `first` is the higher level. */
+export function compareEducationLevels(first: EducationLevel, second: EducationLevel): number {
+  return educationLevelSchema.options.indexOf(first) - educationLevelSchema.options.indexOf(second);
+}

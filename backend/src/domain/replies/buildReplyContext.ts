@@ -1,0 +1,98 @@
+import type { CounselorRecord } from '../../schemas/counselors.ts';
+import type { FactContent, MemoryFact } from '../../schemas/memory.ts';
+import type { Message } from '../../schemas/messages.ts';
+import type { Plan } from '../../schemas/plans.ts';
+import type { Catalog } from '../careers/catalog.ts';
+import { getMedianDifference, getRegionalSalary, NATIONAL_REGION } from '../careers/salary.ts';
+import { findCurrentFitScore, type StoredFitScore } from '../fit/fitScore.ts';
+import { assessFit } from '../matching/assessFit.ts';
+import { buildUserProfile } from '../matching/userProfile.ts';
+import { createUntypedFactContent } from '../memory/factContent.ts';
+import { isConflictingFact, isDuplicateFact } from '../memory/planFactWrite.ts';
+import { selectContextFacts } from '../memory/selectContextFacts.ts';
+import { interpretMessage } from './interpretMessage.ts';
+import type { ContextCareer, ReplyContext, SalaryDifference } from './replyContext.ts';
+import { selectContextCareers } from './selectContextCareers.ts';
+
+/** The stored data that one reply depends on. */
+export interface ReplyInput {
+  catalog: Catalog;
+  counselor: CounselorRecord;
+  userMessage: Message;
+  /** Oldest first, without `userMessage`. */
+  earlierMessages: Message[];
+  facts: MemoryFact[];
+  fitScores: StoredFitScore[];
+  plan: Plan | null;
+}
+
+function applyStatedFact(facts: FactContent[], statedFact: FactContent): FactContent[] {
+  if (facts.some((fact) => isDuplicateFact(fact, statedFact))) return facts;
+  return [...facts.filter((fact) => !isConflictingFact(fact, statedFact)), statedFact];
+}
+
+function listSalaryDifferences(careers: ContextCareer[]): SalaryDifference[] {
+  return careers.flatMap((from, index) =>
+    careers.slice(index + 1).flatMap((to) => {
+      const region = from.salary.region === to.salary.region ? to.salary.region : NATIONAL_REGION;
+      const fromSalary = getRegionalSalary(from.career, region);
+      const amount = getMedianDifference(fromSalary, getRegionalSalary(to.career, region));
+      if (amount === null) return [];
+      return {
+        fromCareerId: from.career.id,
+        toCareerId: to.career.id,
+        amount,
+        period: fromSalary.period,
+        region,
+      };
+    }),
+  );
+}
+
+export function buildReplyContext(input: ReplyInput): ReplyContext {
+  const { catalog, counselor, userMessage, earlierMessages, facts, fitScores, plan } = input;
+  const earlierReplies = earlierMessages.filter(({ role }) => role === 'assistant');
+  const interpretation = interpretMessage(catalog, userMessage, earlierReplies.at(-1));
+  const { intent, statedFacts, topic } = interpretation;
+
+  const topicFacts = topic ? [createUntypedFactContent('interests', topic)] : [];
+  const profile = buildUserProfile(
+    catalog.matchingIndex,
+    [...statedFacts, ...topicFacts].reduce(applyStatedFact, facts),
+  );
+
+  const selection = selectContextCareers({
+    ...interpretation,
+    catalog,
+    counselor,
+    profile,
+    earlierReplies,
+    messageText: userMessage.text,
+  });
+  const careers = selection.careers.map(({ career, relation }) => {
+    const assessment = assessFit(catalog.matchingIndex, profile, career);
+    return {
+      career,
+      relation,
+      salary: getRegionalSalary(career, profile.region),
+      assessment,
+      currentFitScore:
+        findCurrentFitScore(fitScores, career.id, assessment.factors)?.fitScore ?? null,
+    };
+  });
+
+  const isComparison = intent === 'compare_careers' || intent === 'advise_advancement';
+  const topicText = [userMessage.text, ...careers.map(({ career }) => career.title)].join(' ');
+  return {
+    counselor,
+    intent,
+    facts: selectContextFacts(facts, topicText),
+    profile,
+    history: [...earlierMessages, userMessage],
+    careers,
+    blockingLimits: selection.blockingLimits,
+    salaryDifferences: isComparison ? listSalaryDifferences(careers) : [],
+    plan,
+    release: catalog.release,
+  };
+}
