@@ -22,13 +22,14 @@ const DEV_CODE_PATTERN = {
   message: 'src/ must not import development or test code.',
 };
 
-function createLayerConfig([layer, allowedLayers]) {
+function createLayerConfig([layer, lowerLayers]) {
+  const allowedLayers = [...lowerLayers, 'domain', 'schemas'];
   const forbiddenLayers = Object.keys(ALLOWED_IMPORTS).filter(
     (name) => name !== layer && !allowedLayers.includes(name),
   );
   const layerPattern = {
     regex: `\\.\\./((${forbiddenLayers.join('|')})/|(app|main)\\.ts)`,
-    message: `src/${layer} may import only: ${[...allowedLayers, 'domain', 'schemas'].join(', ')}.`,
+    message: `src/${layer} may import only: ${allowedLayers.join(', ')}.`,
   };
   return {
     files: [`src/${layer}/**`],

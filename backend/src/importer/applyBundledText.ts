@@ -1,3 +1,4 @@
+import { mergeImportedData } from '../domain/careers/mergeImportedData.ts';
 import type { CareerRecord } from '../schemas/catalog.ts';
 import { resolveDuplicateTitles } from './text/resolveDuplicateTitles.ts';
 
@@ -9,9 +10,7 @@ export function applyBundledText(
   const bundledCareersById = new Map(bundledCareers.map((career) => [career.id, career]));
   const careers = publishedCareers.map((publishedCareer) => {
     const bundledCareer = bundledCareersById.get(publishedCareer.id);
-    if (!bundledCareer) return publishedCareer;
-    const { figures, reportedTitles, jobTitles, stateSalaries } = publishedCareer;
-    return { ...bundledCareer, figures, reportedTitles, jobTitles, stateSalaries };
+    return bundledCareer ? mergeImportedData(bundledCareer, publishedCareer) : publishedCareer;
   });
   return resolveDuplicateTitles(careers);
 }

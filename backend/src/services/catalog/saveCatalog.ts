@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Pool } from 'mysql2/promise';
 import { runTransaction, type Database } from '../../db/queries.ts';
+import { mergeImportedData } from '../../domain/careers/mergeImportedData.ts';
 import {
   incrementCatalogVersion,
   requireCatalogState,
@@ -24,14 +25,6 @@ async function loadCareersById(database: Database): Promise<Map<string, CareerRe
   return new Map(careers.map((career) => [career.id, career]));
 }
 
-function applyImportedData(
-  bundledCareer: CareerRecord,
-  importedCareer: CareerRecord,
-): CareerRecord {
-  const { figures, reportedTitles, jobTitles, stateSalaries } = importedCareer;
-  return { ...bundledCareer, figures, reportedTitles, jobTitles, stateSalaries };
-}
-
 /** Stores the bundled careers and counselors. After an import, only their text is written. */
 export async function seedCatalog(
   pool: Pool,
@@ -44,7 +37,7 @@ export async function seedCatalog(
     if ((await requireCatalogState(transaction)).isImported) {
       const storedCareers = await loadCareersById(transaction);
       const mergedCareers = careers.map((career) =>
-        applyImportedData(career, storedCareers.get(career.id) ?? career),
+        mergeImportedData(career, storedCareers.get(career.id) ?? career),
       );
       await upsertCatalogRecords(transaction, 'careers', mergedCareers);
     } else {
