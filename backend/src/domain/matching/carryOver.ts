@@ -4,7 +4,7 @@ import type { CareerEntry, MatchingIndex } from './matchingIndex.ts';
 import { interpolate } from './scores.ts';
 
 /** What carries over through each kind of link, before shared skills and knowledge add to it. */
-const NEXT_ROLE_CARRY_OVER = 0.85;
+const NEXT_ROLE_CARRY_OVER = 0.78;
 const RELATED_CAREER_CARRY_OVER = 0.55;
 const NEIGHBORING_SUPERVISOR_CARRY_OVER = 0.45;
 const SAME_CATEGORY_CARRY_OVER = 0.25;
@@ -20,13 +20,13 @@ const GENERAL_MANAGEMENT_CATEGORIES: CareerCategory[] = [
 ];
 
 export function isNextRole(job: CareerEntry, target: CareerEntry): boolean {
-  return job.career.nextCareerIds.includes(target.career.id);
+  return target.previousRoleIndexes.includes(job.careerIndex);
 }
 
 export function isRelatedCareer(job: CareerEntry, target: CareerEntry): boolean {
   return (
-    job.career.figures.relatedCareerIds.includes(target.career.id) ||
-    target.career.figures.relatedCareerIds.includes(job.career.id)
+    job.relatedIndexes.includes(target.careerIndex) ||
+    target.relatedIndexes.includes(job.careerIndex)
   );
 }
 

@@ -1,6 +1,6 @@
 import type { CareerRecord } from '../../schemas/catalog.ts';
 import { compareEducationLevels } from '../careers/education.ts';
-import { getPhraseKey } from './phrases.ts';
+import { getTopicKey } from './phrases.ts';
 
 /** The course of study that leads into a career. */
 export interface Program {
@@ -51,7 +51,7 @@ export function getProgram(career: CareerRecord): Program | null {
   const isAdvancedNurse = ADVANCED_NURSE_PATTERN.test(career.id);
   return {
     id: isAdvancedNurse ? career.id : (SHARED_PROGRAM_PATTERN.exec(career.id)?.[0] ?? blsCode),
-    fieldKeys: career.fieldTerms.slice(0, PROGRAM_NAME_COUNT).map(getPhraseKey),
+    fieldKeys: career.fieldTerms.slice(0, PROGRAM_NAME_COUNT).map(getTopicKey),
     months: SCHOOL_TEACHER_PATTERN.test(career.id)
       ? TEACHER_CERTIFICATION_MONTHS
       : PROGRAM_MONTHS[educationLevel],

@@ -12,7 +12,7 @@ import type { UserProfile } from './userProfile.ts';
 export type FactorScores = Record<FitFactor['name'], number | null>;
 
 const INTERESTS_WEIGHT = 6;
-const EXPERIENCE_WEIGHT = 2.5;
+const EXPERIENCE_WEIGHT = 3;
 const PERSONALITY_WEIGHT = 1.5;
 /** The weight of `NEUTRAL_SCORE`, which keeps a fit from little evidence away from the extremes. */
 const PRIOR_WEIGHT = 0.5;
@@ -32,27 +32,26 @@ export function scoreFactors(
   };
 }
 
-function getDeviation(score: number | null): number {
-  return score === null ? 0 : score - NEUTRAL_SCORE;
-}
-
-/** The weighted mean of the known factors. */
+/**
+ * The weighted root mean square of the known factors. It lies above the plain mean because a match
+ * says more than a missing one: a nurse who has only mentioned music still fits nursing.
+ */
 export function combineFactors({
   interests,
   personality,
   experience,
   education,
 }: FactorScores): number {
-  const weightedDeviation =
-    INTERESTS_WEIGHT * getDeviation(interests) +
-    EXPERIENCE_WEIGHT * getDeviation(experience) +
-    PERSONALITY_WEIGHT * getDeviation(personality);
+  const weightedSquares =
+    PRIOR_WEIGHT * NEUTRAL_SCORE ** 2 +
+    INTERESTS_WEIGHT * (interests ?? 0) ** 2 +
+    EXPERIENCE_WEIGHT * (experience ?? 0) ** 2 +
+    PERSONALITY_WEIGHT * (personality ?? 0) ** 2;
   const totalWeight =
     PRIOR_WEIGHT +
     (interests === null ? 0 : INTERESTS_WEIGHT) +
     (experience === null ? 0 : EXPERIENCE_WEIGHT) +
     (personality === null ? 0 : PERSONALITY_WEIGHT);
-  return (
-    NEUTRAL_SCORE + weightedDeviation / totalWeight + EDUCATION_ADJUSTMENT * getDeviation(education)
-  );
+  const educationDeviation = (education ?? NEUTRAL_SCORE) - NEUTRAL_SCORE;
+  return Math.sqrt(weightedSquares / totalWeight) + EDUCATION_ADJUSTMENT * educationDeviation;
 }

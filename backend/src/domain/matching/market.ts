@@ -3,13 +3,13 @@ import { getGrowthOutlook } from '../careers/growth.ts';
 import { getAnnualMedian } from '../careers/salary.ts';
 import { scaleBetween } from './scores.ts';
 
-const OPENINGS_WEIGHT = 0.5;
-const SALARY_WEIGHT = 0.35;
+const OPENINGS_WEIGHT = 0.45;
+const SALARY_WEIGHT = 0.4;
 const GROWTH_WEIGHT = 0.15;
 
 const FEW_OPENINGS = 300;
 const MANY_OPENINGS = 80_000;
-const LOW_SALARY = 30_000;
+const LOW_SALARY = 32_000;
 const HIGH_SALARY = 75_000;
 const LOW_GROWTH_PERCENT = -8;
 const HIGH_GROWTH_PERCENT = 12;
@@ -20,7 +20,7 @@ const BUNDLED_SPECIALTY_SHARE = 0.25;
 const IMPORTED_SPECIALTY_SHARE = 0.03;
 
 function estimateOpenings({ id, isBundled, figures }: CareerRecord): number {
-  if (id.endsWith('.00')) return figures.annualOpenings;
+  if (!figures.blsGroupTitle || (isBundled && id.endsWith('.00'))) return figures.annualOpenings;
   return figures.annualOpenings * (isBundled ? BUNDLED_SPECIALTY_SHARE : IMPORTED_SPECIALTY_SHARE);
 }
 

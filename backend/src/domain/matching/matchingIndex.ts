@@ -11,6 +11,9 @@ export interface CareerEntry {
   career: CareerRecord;
   /** The career's index in `MatchingIndex.entries` and in every array of strengths. */
   careerIndex: number;
+  relatedIndexes: number[];
+  /** The careers that list this one as a next role. */
+  previousRoleIndexes: number[];
   interestVector: number[] | null;
   marketScore: number;
   program: Program | null;
@@ -32,19 +35,27 @@ export function createMatchingIndex(
 ): MatchingIndex {
   // Ties in a ranking go to the earlier entry, so the order must not depend on the caller.
   const sortedCareers = careers.toSorted((first, second) => (first.id < second.id ? -1 : 1));
-  const entries = sortedCareers.map((career, careerIndex) => ({
+  const indexesById = new Map(sortedCareers.map(({ id }, careerIndex) => [id, careerIndex]));
+  const entries = sortedCareers.map((career, careerIndex): CareerEntry => ({
     career,
     careerIndex,
+    relatedIndexes: career.figures.relatedCareerIds.flatMap((id) => indexesById.get(id) ?? []),
+    previousRoleIndexes: [],
     interestVector: createInterestVector(career.figures.interestScores),
     marketScore: scoreMarket(career),
     program: getProgram(career),
     isPhysician: isPhysician(career),
     isSupervisory: isSupervisory(career),
   }));
+  const entriesById = new Map(entries.map((entry) => [entry.career.id, entry]));
+  for (const { career, careerIndex } of entries) {
+    for (const id of career.nextCareerIds)
+      entriesById.get(id)?.previousRoleIndexes.push(careerIndex);
+  }
   const features = createPostingIndex(sortedCareers, listRatedFeatures);
   return {
     entries,
-    entriesById: new Map(entries.map((entry) => [entry.career.id, entry])),
+    entriesById,
     features,
     vocabulary: createVocabulary(sortedCareers, features),
     searchIndex,

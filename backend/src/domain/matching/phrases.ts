@@ -6,9 +6,9 @@ const MAX_PHRASE_TERM_COUNT = 4;
 /** Words that share a stem with an unrelated topic: "animation" with "animals". */
 const UNSTEMMED_WORDS = createWordSet(`
   accountability accountable activism activities activity animation animator anime busy
-  communicating communication communications communicator engine engines experience experienced
-  experiences hospitality market markets officer organic patients personality physics plant polite
-  secure trains
+  communicating communication communications communicator doctorate engine engines experience
+  experienced experiences hospitality market markets news officer organic patients personality physics
+  plant polite secure trains
 `);
 
 /** Like `extractTerms`, but keeps `UNSTEMMED_WORDS` whole. */
@@ -18,7 +18,7 @@ export function extractTopicTerms(text: string): string[] {
     .map((word) => (UNSTEMMED_WORDS.has(word) ? `=${word}` : stemmer(word)));
 }
 
-export function getPhraseKey(phrase: string): string {
+export function getTopicKey(phrase: string): string {
   return extractTopicTerms(phrase).join(' ');
 }
 

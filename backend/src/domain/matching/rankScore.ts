@@ -1,28 +1,38 @@
 import { getAnnualMedian } from '../careers/salary.ts';
+import { scoreReadiness } from './factors/education.ts';
 import { combineFactors, scoreFactors } from './factorScores.ts';
 import type { CareerEntry } from './matchingIndex.ts';
 import { lacksRequiredExperience } from './requiredExperience.ts';
 import { scaleBetween } from './scores.ts';
-import { EDUCATION_MONTHS, getTotalMonths, type Training } from './training.ts';
+import { EDUCATION_MONTHS, type Training } from './training.ts';
 import type { UserProfile } from './userProfile.ts';
 
 const MARKET_WEIGHT = 0.25;
-const BUNDLED_BONUS = 0.02;
-const OVERQUALIFICATION_PENALTY = 0.2;
-const SALARY_CUT_PENALTY = 0.25;
-const LONG_TRAINING_PENALTY = 0.1;
-const MISSING_EXPERIENCE_PENALTY = 0.1;
+const NAMED_CAREER_BONUS = 0.25;
+/** Fills a list with relatives of the matching careers once those run out. */
+const NEARBY_INTEREST_BONUS = 0.2;
+/** Bundled careers are the better known ones and have the fuller profiles. */
+const BUNDLED_BONUS = 0.04;
+const STEP_DOWN_PENALTY = 0.2;
+const MISSING_EXPERIENCE_PENALTY = 0.08;
+const TRAINING_PENALTY = 0.04;
+/** Going back to school costs more for somebody who has a job to give up. */
+const RETRAINING_PENALTY = 0.14;
 
-/** The values at which each penalty applies in full. */
-const MAX_SURPLUS_EDUCATION_MONTHS = 48;
-const MIN_SALARY_RATIO = 0.5;
-const MAX_TRAINING_MONTHS = 120;
+/** The ratio to the current job's median at which a salary cut counts in full. */
+const MIN_SALARY_RATIO = 0.6;
 
+/** A graduate degree is no more a surplus than a bachelor's, since both lead to the same jobs. */
 function getOverqualification(profile: UserProfile, { career }: CareerEntry): number {
-  const surplusMonths =
-    EDUCATION_MONTHS[profile.assumedEducationLevel] -
-    EDUCATION_MONTHS[career.figures.educationLevel];
-  return scaleBetween(surplusMonths, 0, MAX_SURPLUS_EDUCATION_MONTHS);
+  const heldMonths = Math.min(
+    EDUCATION_MONTHS[profile.assumedEducationLevel],
+    EDUCATION_MONTHS.bachelor,
+  );
+  return scaleBetween(
+    heldMonths - EDUCATION_MONTHS[career.figures.educationLevel],
+    0,
+    EDUCATION_MONTHS.bachelor,
+  );
 }
 
 /** A stated `minSalary` replaces the current job's median as the measure of enough. */
@@ -35,19 +45,32 @@ function getSalaryCut(
   return scaleBetween((getAnnualMedian(career, region) ?? 0) / currentMedian, 1, MIN_SALARY_RATIO);
 }
 
+function getNearbyInterest(
+  { interestMatch: { strengths } }: UserProfile,
+  entry: CareerEntry,
+): number {
+  return entry.relatedIndexes.reduce(
+    (maxStrength, careerIndex) => Math.max(maxStrength, strengths[careerIndex] ?? 0),
+    strengths[entry.careerIndex] ?? 0,
+  );
+}
+
 /** The fit, adjusted for what makes a career a practical suggestion. Only its order has meaning. */
 export function computeRankScore(
   profile: UserProfile,
   entry: CareerEntry,
   training: Training,
 ): number {
+  const trainingPenalty = profile.currentCareer ? RETRAINING_PENALTY : TRAINING_PENALTY;
   return (
     combineFactors(scoreFactors(profile, entry, training)) +
     MARKET_WEIGHT * entry.marketScore +
+    NEARBY_INTEREST_BONUS * getNearbyInterest(profile, entry) +
+    (profile.namedEntries.includes(entry) ? NAMED_CAREER_BONUS : 0) +
     (entry.career.isBundled ? BUNDLED_BONUS : 0) -
-    OVERQUALIFICATION_PENALTY * getOverqualification(profile, entry) -
-    SALARY_CUT_PENALTY * getSalaryCut(profile, entry) -
-    LONG_TRAINING_PENALTY * scaleBetween(getTotalMonths(training), 0, MAX_TRAINING_MONTHS) -
+    STEP_DOWN_PENALTY *
+      Math.max(getOverqualification(profile, entry), getSalaryCut(profile, entry)) -
+    trainingPenalty * (1 - scoreReadiness(profile, entry, training)) -
     (lacksRequiredExperience(profile, entry) ? MISSING_EXPERIENCE_PENALTY : 0)
   );
 }

@@ -3,7 +3,6 @@ import type { CareerRecord } from '../../schemas/catalog.ts';
 import { limitNameSchema, type LimitName } from '../../schemas/fit.ts';
 import { assessFit, type FitAssessment } from './assessFit.ts';
 import { isDisliked } from './factors/interests.ts';
-import { findStrongestTopic } from './facts/topics.ts';
 import { listBrokenLimitNames } from './limits.ts';
 import type { CareerEntry, MatchingIndex } from './matchingIndex.ts';
 import { computeRankScore } from './rankScore.ts';
@@ -25,6 +24,8 @@ export interface RecommendationResult {
   /** The limits to relax when they leave no career; otherwise empty. */
   blockingLimits: LimitName[];
 }
+
+const UNPERSONALIZED_VARIETY_WEIGHT = 3;
 
 function isSuggestible(profile: UserProfile, entry: CareerEntry): boolean {
   return (
@@ -74,14 +75,16 @@ export function recommendCareers(
     .map(({ entry, training }) => ({
       entry,
       rankScore: computeRankScore(profile, entry, training),
-      leadingInterest: findStrongestTopic(profile.interests, entry),
+      leadingInterest: profile.interestMatch.leadingTopics[entry.careerIndex] ?? null,
     }));
+  const isPersonalized = hasPersonalFacts(profile);
+  const varietyWeight = isPersonalized ? 1 : UNPERSONALIZED_VARIETY_WEIGHT;
   return {
-    recommendations: selectVaried(candidates, limit).map(({ career }) => ({
+    recommendations: selectVaried(candidates, limit, varietyWeight).map(({ career }) => ({
       career,
       assessment: assessFit(index, profile, career),
     })),
-    isPersonalized: hasPersonalFacts(profile),
+    isPersonalized,
     blockingLimits:
       candidates.length > 0
         ? []

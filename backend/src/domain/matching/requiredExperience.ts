@@ -1,14 +1,14 @@
 import { compareEducationLevels } from '../careers/education.ts';
 import { isNeighboringSupervisor, isNextRole, isRelatedCareer } from './carryOver.ts';
 import type { Job } from './facts/jobs.ts';
-import { getStrength } from './facts/topics.ts';
+import { getStrength, type Topic } from './facts/topics.ts';
 import type { CareerEntry } from './matchingIndex.ts';
 import type { UserProfile } from './userProfile.ts';
 
 const MIN_RELATED_STRENGTH = 0.45;
 const MIN_FIELD_EXPERIENCE_STRENGTH = 0.6;
-/** Somebody this far into a job can plan for a role that asks for five years. */
-const MIN_SENIOR_JOB_MONTHS = 36;
+/** Somebody this far into a job can plan for a role that asks for that level of experience. */
+const MIN_JOB_MONTHS = { none: 0, under_five_years: 12, five_years_or_more: 36 };
 const CHIEF_EXECUTIVE_BLS_CODE = '11-1011';
 
 /** Roles reached after years in a graduate profession: IT manager, art director, judge. */
@@ -29,8 +29,8 @@ function isPromotionOnly(entry: CareerEntry): boolean {
 
 function isQualifyingJob(job: Job, target: CareerEntry): boolean {
   if (job.entry === target) return true;
-  const needsFiveYears = target.career.figures.experienceLevel === 'five_years_or_more';
-  if (needsFiveYears && job.months !== null && job.months < MIN_SENIOR_JOB_MONTHS) return false;
+  if (job.months !== null && job.months < MIN_JOB_MONTHS[target.career.figures.experienceLevel])
+    return false;
   if (isNextRole(job.entry, target)) return true;
   if (isPromotionOnly(target)) return false;
   const isSameCategory = job.entry.career.category === target.career.category;
@@ -41,16 +41,24 @@ function isQualifyingJob(job: Job, target: CareerEntry): boolean {
   );
 }
 
+/** "Ten years in retail" names no job, but covers both store manager and the roles below it. */
+function isQualifyingField({ fact, strengths }: Topic, target: CareerEntry): boolean {
+  const isCovered = (careerIndex: number): boolean =>
+    (strengths[careerIndex] ?? 0) >= MIN_FIELD_EXPERIENCE_STRENGTH;
+  const { careerIndex, previousRoleIndexes } = target;
+  return (
+    fact.category === 'experience' &&
+    isCovered(careerIndex) &&
+    previousRoleIndexes.filter(isCovered).length > previousRoleIndexes.length / 2
+  );
+}
+
 /** True when entry takes experience in a related job and no fact shows any. */
 export function lacksRequiredExperience(profile: UserProfile, entry: CareerEntry): boolean {
-  if (entry.career.figures.experienceLevel === 'none') return false;
+  if (entry.career.figures.experienceLevel === 'none' && !entry.isSupervisory) return false;
   if (profile.jobs.some((job) => isQualifyingJob(job, entry))) return false;
   if (isSeniorRole(entry) || isPromotionOnly(entry)) return true;
-  return !profile.skills.some(
-    (skill) =>
-      skill.fact.category === 'experience' &&
-      getStrength(skill, entry) >= MIN_FIELD_EXPERIENCE_STRENGTH,
-  );
+  return !profile.skills.some((skill) => isQualifyingField(skill, entry));
 }
 
 /**
@@ -60,5 +68,7 @@ export function lacksRequiredExperience(profile: UserProfile, entry: CareerEntry
 export function isLongTermOption(profile: UserProfile, entry: CareerEntry): boolean {
   if (isSeniorRole(entry) || isPromotionOnly(entry)) return false;
   if (profile.maxTrainingMonths !== null) return false;
+  if (profile.namedEntries.includes(entry)) return true;
+  // A first-line supervisor (not coded 11) is a promotion, never a career to aim for from outside.
   return !entry.isSupervisory || (profile.jobs.length === 0 && entry.career.id.startsWith('11-'));
 }

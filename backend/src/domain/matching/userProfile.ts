@@ -1,30 +1,26 @@
 import type { EducationLevel } from '../../schemas/careerEnums.ts';
 import type { CareerRecord } from '../../schemas/catalog.ts';
-import type { FactCategory, FactContent } from '../../schemas/memory.ts';
+import type { FactContent } from '../../schemas/memory.ts';
 import { compareEducationLevels } from '../careers/education.ts';
+import { createUntypedFactContent } from '../memory/factContent.ts';
 import { getTypedValues, type TypedValues } from '../memory/typedFacts.ts';
-import { splitClauses, type Clause } from './facts/clauses.ts';
-import { findPastJobs, resolveJob, type Job } from './facts/jobs.ts';
-import { findStudy, type Study } from './facts/studies.ts';
-import { findTopic, findTraits, type Topic } from './facts/topics.ts';
+import { resolveJob, type Job } from './facts/jobs.ts';
+import { readTextFacts, type TextFacts } from './facts/readTextFacts.ts';
+import { combineTopics, type TopicMatch } from './facts/topics.ts';
 import { createInterestVector } from './interestVector.ts';
-import type { MatchingIndex } from './matchingIndex.ts';
+import type { CareerEntry, MatchingIndex } from './matchingIndex.ts';
 
 /** The user's facts, read against the careers of one `MatchingIndex`. */
-export interface UserProfile extends TypedValues {
+export interface UserProfile extends TypedValues, TextFacts {
   currentCareer: CareerRecord | null;
   /** The stated level, else the one that the current job implies, else high school. */
   assumedEducationLevel: EducationLevel;
   interestVector: number[] | null;
-  /** From interests and goals. */
-  interests: Topic[];
-  dislikes: Topic[];
-  traits: Topic[];
-  jobs: Job[];
-  studies: Study[];
-  /** From skills, and from experience that names no job title. */
-  skills: Topic[];
-  weaknesses: Topic[];
+  interestMatch: TopicMatch;
+  /** Of `skills` and `studies`. */
+  skillMatch: TopicMatch;
+  /** The careers that an interest or a goal names. */
+  namedEntries: CareerEntry[];
   /** The BLS rows of the careers marked "Not for me". */
   rejectedBlsCodes: Set<string>;
 }
@@ -43,83 +39,38 @@ function findRejectedBlsCodes(index: MatchingIndex, facts: FactContent[]): Set<s
   );
 }
 
-/** Keeps one of "design" and "loves design", so that repeating a fact adds no weight. */
-function removeDuplicates(topics: Topic[]): Topic[] {
-  return [...new Map(topics.map((topic) => [topic.label.toLowerCase(), topic])).values()];
-}
-
-function findTopics(index: MatchingIndex, clauses: Clause[]): Topic[] {
-  return removeDuplicates(clauses.flatMap((clause) => findTopic(index, clause) ?? []));
-}
-
-function selectClauses(
-  clauses: Clause[],
-  stance: Clause['stance'],
-  categories: FactCategory[],
-): Clause[] {
-  return clauses.filter(
-    (clause) => clause.stance === stance && categories.includes(clause.fact.category),
-  );
-}
-
-function compareFacts(first: FactContent, second: FactContent): number {
-  if (first.text === second.text) return first.category < second.category ? -1 : 1;
-  return first.text < second.text ? -1 : 1;
+function resolveCurrentJob(
+  index: MatchingIndex,
+  facts: FactContent[],
+  title: string | null,
+): Job | null {
+  const fact = facts.findLast(({ attribute }) => attribute === 'currentJobTitle');
+  return fact && title ? resolveJob(index, fact, title) : null;
 }
 
 export function buildUserProfile(index: MatchingIndex, facts: FactContent[]): UserProfile {
   const typedValues = getTypedValues(facts);
   const { currentJobTitle, educationLevel, interestScores } = typedValues;
-  const currentJobFact = facts.findLast(({ attribute }) => attribute === 'currentJobTitle');
-  const currentJob =
-    currentJobFact && currentJobTitle ? resolveJob(index, currentJobFact, currentJobTitle) : null;
+  const currentJob = resolveCurrentJob(index, facts, currentJobTitle);
   const currentCareer = currentJob?.entry.career ?? null;
-
-  // Sorted so that the order of `facts` changes no score and no evidence.
-  const textFacts = facts
-    .filter((fact) => (fact === currentJobFact ? !currentJob : !fact.attribute))
-    .filter(({ isDislike, careerId }) => !(isDislike && careerId))
-    .sort(compareFacts);
-  const studies = textFacts
-    .filter(
-      ({ category, isDislike }) =>
-        !isDislike && ['demographics', 'experience', 'skills'].includes(category),
-    )
-    .flatMap((fact) => findStudy(index, fact) ?? []);
-  const workFacts = textFacts.filter(
-    (fact) =>
-      fact.category === 'experience' &&
-      !fact.isDislike &&
-      !studies.some((study) => study.fact === fact),
+  const untypedFacts = facts.filter(
+    (fact) => !fact.attribute && !(fact.isDislike && fact.careerId),
   );
-  const pastJobs = findPastJobs(index, workFacts);
-  const parsedFacts = new Set([...studies, ...pastJobs].map(({ fact }) => fact));
-  const clauses = textFacts
-    .filter((fact) => fact.category !== 'demographics' && !parsedFacts.has(fact))
-    .flatMap(splitClauses);
-
+  // A title that is no career can still name a field, as "nursing student" does.
+  const titleFacts =
+    currentJobTitle && !currentJob ? [createUntypedFactContent('experience', currentJobTitle)] : [];
+  const textFacts = readTextFacts(index, [...untypedFacts, ...titleFacts]);
+  const { interests, jobs, skills, studies } = textFacts;
   return {
     ...typedValues,
+    ...textFacts,
+    jobs: currentJob ? [currentJob, ...jobs] : jobs,
     currentCareer,
     assumedEducationLevel: educationLevel ?? assumeEducationLevel(currentCareer),
     interestVector: interestScores && createInterestVector(interestScores),
-    interests: findTopics(index, selectClauses(clauses, 'positive', ['interests', 'goals'])),
-    dislikes: findTopics(
-      index,
-      clauses.filter(({ stance }) => stance === 'dislike'),
-    ),
-    traits: removeDuplicates(
-      selectClauses(clauses, 'positive', ['personality']).flatMap((clause) =>
-        findTraits(index, clause),
-      ),
-    ),
-    jobs: currentJob ? [currentJob, ...pastJobs] : pastJobs,
-    studies,
-    skills: findTopics(index, selectClauses(clauses, 'positive', ['skills', 'experience'])),
-    weaknesses: findTopics(
-      index,
-      clauses.filter(({ stance }) => stance === 'weakness'),
-    ),
+    interestMatch: combineTopics(interests, index.entries.length),
+    skillMatch: combineTopics([...skills, ...studies], index.entries.length),
+    namedEntries: interests.flatMap(({ namedEntry }) => namedEntry ?? []),
     rejectedBlsCodes: findRejectedBlsCodes(index, facts),
   };
 }

@@ -1,7 +1,6 @@
 import { formatDuration } from '../../text/text.ts';
 import type { Job } from '../facts/jobs.ts';
 import {
-  combineStrengths,
   getMaxStrength,
   getStrength,
   listMatchingTopics,
@@ -32,9 +31,7 @@ function scoreBackground(profile: UserProfile, entry: CareerEntry): number | nul
   const { jobs, studies, skills } = profile;
   if (jobs.length + studies.length + skills.length === 0) return null;
   const jobScore = jobs.reduce((best, job) => Math.max(best, scoreJob(job, entry)), 0);
-  const carryOver =
-    1 -
-    (1 - jobScore) * (1 - combineStrengths(studies, entry)) * (1 - combineStrengths(skills, entry));
+  const carryOver = interpolate(jobScore, 1, profile.skillMatch.strengths[entry.careerIndex] ?? 0);
   return lacksRequiredExperience(profile, entry)
     ? carryOver * MISSING_EXPERIENCE_WEIGHT
     : interpolate(ENTRY_LEVEL_SCORE, 1, carryOver);

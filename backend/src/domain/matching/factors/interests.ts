@@ -1,7 +1,6 @@
 import { interestTypeSchema, type InterestType } from '../../../schemas/careerEnums.ts';
 import { INTEREST_TYPE_ADJECTIVES } from '../../memory/typedFacts.ts';
 import {
-  combineStrengths,
   getMaxStrength,
   listMatchingTopics,
   MIN_MATCH_STRENGTH,
@@ -16,7 +15,8 @@ import { countFacts, type Explanation } from './explanation.ts';
 
 const UNMATCHED_SCORE = 0.1;
 const MIN_DISLIKED_STRENGTH = 0.6;
-const ZERO_SCORE_CORRELATION = -0.5;
+const ZERO_SCORE_CORRELATION = -0.7;
+const MAX_QUIZ_SCORE = 0.9;
 /** The quiz's share of the score when the user also named interests. */
 const QUIZ_SHARE = 0.35;
 /** The least component of an interest vector at which its type is a leading one. */
@@ -35,17 +35,18 @@ function isRejected(profile: UserProfile, entry: CareerEntry): boolean {
 
 function scoreQuiz({ interestVector }: UserProfile, entry: CareerEntry): number | null {
   if (!interestVector || !entry.interestVector) return null;
-  return scaleBetween(
-    correlateInterests(interestVector, entry.interestVector),
-    ZERO_SCORE_CORRELATION,
-    1,
-  );
+  const correlation = correlateInterests(interestVector, entry.interestVector);
+  return MAX_QUIZ_SCORE * scaleBetween(correlation, ZERO_SCORE_CORRELATION, 1);
 }
 
 function scoreLikes(profile: UserProfile, entry: CareerEntry): number | null {
   const quizScore = scoreQuiz(profile, entry);
   if (profile.interests.length === 0) return quizScore;
-  const topicScore = interpolate(UNMATCHED_SCORE, 1, combineStrengths(profile.interests, entry));
+  const topicScore = interpolate(
+    UNMATCHED_SCORE,
+    1,
+    profile.interestMatch.strengths[entry.careerIndex] ?? 0,
+  );
   return quizScore === null ? topicScore : interpolate(topicScore, quizScore, QUIZ_SHARE);
 }
 

@@ -9,6 +9,8 @@ import { countFacts, type Explanation } from './explanation.ts';
 const UNMATCHED_SCORE = 0.25;
 /** The best trait's share of the score; the mean of all traits has the rest. */
 const BEST_TRAIT_SHARE = 0.4;
+const NON_ADJECTIVE_PATTERN =
+  / |(?:er|ist|vert|ence|ity|thy|omy|ship|tion|work|ning|ails?|ine|one|ams?)$/;
 
 export function scorePersonality({ traits }: UserProfile, entry: CareerEntry): number | null {
   if (traits.length === 0) return null;
@@ -19,9 +21,9 @@ export function scorePersonality({ traits }: UserProfile, entry: CareerEntry): n
 }
 
 function describeReason({ label }: Topic): string {
-  if (label.endsWith('under pressure')) return 'Suits your calm under pressure';
-  const isNoun = /(?:er|person|ist)$/.test(label);
-  return isNoun ? `Suits a ${label}` : `Suits your ${label} side`;
+  return NON_ADJECTIVE_PATTERN.test(label)
+    ? capitalizeFirstLetter(label)
+    : `Suits your ${label} side`;
 }
 
 export function explainPersonality({ traits }: UserProfile, entry: CareerEntry): Explanation {

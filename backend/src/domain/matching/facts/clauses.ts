@@ -1,4 +1,4 @@
-import type { FactContent } from '../../../schemas/memory.ts';
+import type { FactCategory, FactContent } from '../../../schemas/memory.ts';
 import { parseSentiment } from '../../memory/sentiment.ts';
 import { collapseWhitespace } from '../../text/text.ts';
 
@@ -20,13 +20,16 @@ const CAREER_CHANGE_PATTERN =
 /** The user's own family, which must not read as an interest in working with children. */
 const FAMILY_PATTERN =
   /\b(?:(?:my|her|his|their|our|has|have|raising|time (?:with|for)|home with|provide for|two|three|four|\d) (?:the |own |young |little |small )?(?:kids?|child(?:ren)?|bab(?:y|ies)|toddlers?|teens?)|(?:afford|needs?|find|pay for) childcare)\b/gi;
+/** "Dislikes her manager" is not about management, nor "protect my health" about healthcare. */
+const CIRCUMSTANCE_PATTERN =
+  /\b(?:my|her|his|their|current) (?:current |mental |physical )?(?:managers?|supervisors?|teachers?|health)\b/gi;
 const FILLER_PATTERN =
-  /^(?:(?:and|but|i|i['’]m|i['’]d|is|am|has|have|also|really|very|would (?:like|love)|wants?|hopes?|plans? to|needs?|to|a|an) )+/i;
+  /^(?:(?:and|but|i|i['’]m|i['’]d|is|am|has|have|also|really|very|much|would (?:like|love)|wants?|hopes?|plans? to|needs?|to|a|an) )+/i;
 
 const STANCE_PATTERNS: [Stance, RegExp][] = [
   [
     'neutral',
-    /^(?:do(?:es)?(?:n['’]?t| not) (?:mind|know|have|care)|not (?:afraid|scared|sure|bothered)|no (?:experience|background|problem)|never (?:worked|studied|tried))\b/i,
+    /^(?:do(?:es)?(?:n['’]?t| not) (?:mind|know|have|care)|not (?:afraid|scared|sure|bothered)|no (?:experience|background|problem)|never (?:worked|studied|tried)|dropped out)\b/i,
   ],
   [
     'weakness',
@@ -34,16 +37,22 @@ const STANCE_PATTERNS: [Stance, RegExp][] = [
   ],
   [
     'dislike',
-    /^(?:do(?:es)?(?:n['’]?t| not) want|never wants?|no longer wants?|not|no|with no|without|instead of|rather than|avoids?|leave|quit|stop|(?:get|stay) (?:out of|away from)|(?:tired|sick|afraid|scared) of|(?:burn(?:ed|t) out|bored) (?:on|of|from|in|by|with)|allergic to|squeamish (?:about|around)) /i,
+    /^(?:do(?:es)?(?:n['’]?t| not) want|never wants?|no longer wants?|with no|without|instead of|rather than|avoids?|leave|quit|stop|(?:get|stay) (?:out of|away from)|(?:tired|sick|afraid|scared) of|(?:burn(?:ed|t) out|bored) (?:on|of|from|in|by|with)|allergic to|squeamish (?:about|around)) /i,
   ],
   [
     'positive',
-    /^(?:(?:good|great|skilled|experienced|proficient|fluent|strong|excels) (?:at|with|in)|(?:passionate|curious|cares?) about|fascinated by|interest in|into|prefers?|knows?|considering) /i,
+    /^(?:(?:good|great|skilled|experienced|proficient|fluent|strong|excels) (?:at|with|in)|(?:passionate|curious|cares?) about|fascinated by|interest in|into|prefers?|knows?|considering|dreams of) /i,
   ],
 ];
-const NEGATION_PATTERN = /\b(?:not|never)\b|n['’]t\b/i;
+/** A dislike among interests and goals ("not sales"), but a mere absence elsewhere ("no CDL"). */
+const EXCLUSION_PATTERN = /^not? (?:into )?/i;
+const NEGATION_PATTERN = /\b(?:no|not|never)\b|n['’]t\b/i;
 
-function parseClause(text: string, inheritedStance: Stance): Omit<Clause, 'fact'> {
+function parseClause(
+  text: string,
+  category: FactCategory,
+  inheritedStance: Stance,
+): Omit<Clause, 'fact'> {
   const statement = text.replace(FILLER_PATTERN, '');
   const sentiment = parseSentiment(statement);
   if (sentiment.isDislike !== null) {
@@ -54,21 +63,25 @@ function parseClause(text: string, inheritedStance: Stance): Omit<Clause, 'fact'
   for (const [stance, pattern] of STANCE_PATTERNS) {
     if (pattern.test(statement)) return { subject: statement.replace(pattern, ''), stance };
   }
+  if ((category === 'interests' || category === 'goals') && EXCLUSION_PATTERN.test(statement)) {
+    return { subject: statement.replace(EXCLUSION_PATTERN, ''), stance: 'dislike' };
+  }
   const isNegated = inheritedStance === 'positive' && NEGATION_PATTERN.test(statement);
   return { subject: statement, stance: isNegated ? 'neutral' : inheritedStance };
 }
 
 /** A clause without a verb of its own continues the stance of the one before it. */
-export function splitClauses(fact: FactContent): Clause[] {
+export function splitFact(fact: FactContent): Clause[] {
   const texts = collapseWhitespace(fact.text)
-    .replace(FAMILY_PATTERN, 'relatives')
+    .replace(FAMILY_PATTERN, 'them')
+    .replace(CIRCUMSTANCE_PATTERN, 'that')
     .replace(CAREER_CHANGE_PATTERN, ', leave $1, interested in ')
     .replace(/[.!]$/, '')
     .split(SEPARATOR_PATTERN);
   const clauses: Clause[] = [];
   for (const text of texts) {
     const inheritedStance = clauses.at(-1)?.stance ?? (fact.isDislike ? 'dislike' : 'positive');
-    const { subject, stance } = parseClause(text.trim(), inheritedStance);
+    const { subject, stance } = parseClause(text.trim(), fact.category, inheritedStance);
     clauses.push({ fact, subject: subject.replace(FILLER_PATTERN, ''), stance });
   }
   return clauses;

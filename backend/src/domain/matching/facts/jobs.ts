@@ -1,5 +1,6 @@
 import type { FactContent } from '../../../schemas/memory.ts';
 import { resolveJobTitle } from '../../search/resolveJobTitle.ts';
+import { DURATION, parseMonths } from '../../statements/rules/duration.ts';
 import { collapseWhitespace } from '../../text/text.ts';
 import { computeCarryOver } from '../carryOver.ts';
 import { requireEntry, type CareerEntry, type MatchingIndex } from '../matchingIndex.ts';
@@ -14,25 +15,18 @@ export interface Job extends Topic {
 /** Resolving a title can need a full-text search, so only the longest past jobs are resolved. */
 const MAX_PAST_JOB_COUNT = 6;
 
-const NUMBER_WORDS = 'one two three four five six seven eight nine ten eleven twelve'.split(' ');
-const DURATION_PATTERN = new RegExp(
-  String.raw`(?:for )?(?:about |over |almost |nearly )?\b(\d{1,2}(?:\.\d)?|a|${NUMBER_WORDS.join('|')})\+? ?(year|yr|month)s?\b`,
-  'i',
-);
+const DURATION_PATTERN = new RegExp(`(?:for )?${DURATION}`, 'i');
 const TITLE_PREFIX_PATTERN =
-  /^(?:.*?\bas |(?:(?:i|i['’]m|is|am|was|has|have|been|currently|former|formerly|retired|ex)[ -])*)(?:an? )?/i;
+  /^(?:.*?\bas |(?:(?:i|i['’]m|is|am|was|(?:has |have )?been|currently|former|formerly|retired|ex)[ -])*)(?:an? )?/i;
 const TITLE_SUFFIX_PATTERN = / ?[,(].*| (?:at|in|for|with|since) .*/i;
 /** Text that starts with a verb or preposition describes work without giving a title. */
 const DESCRIPTION_PATTERN =
-  /^(?:in|at|of|no|never|works?|experience|led|ran|built|taught|(?!registered|licensed|certified|armed|skilled|advanced|embedded)\w{3,}ed)\b|\bexperience$/i;
+  /^(?:in|at|of|has|have|no|never|works?|experience|led|ran|built|taught|(?!registered|licensed|certified|armed|skilled|advanced|embedded)\w{3,}ed)\b|\bexperience$/i;
 const NON_JOB_PATTERN =
   /\b(?:student|intern|volunteer|unemployed|mom|mother|dad|father|parent|homemaker|housewife)(?: of .*)?$/i;
 
-function parseMonths(text: string): number | null {
-  const [, amount, unit] = DURATION_PATTERN.exec(text.toLowerCase()) ?? [];
-  if (amount === undefined) return null;
-  const count = /\d/.test(amount) ? Number(amount) : Math.max(1, NUMBER_WORDS.indexOf(amount) + 1);
-  return Math.round(unit === 'month' ? count : count * 12);
+function findMonths(text: string): number | null {
+  return parseMonths(DURATION_PATTERN.exec(text)?.groups ?? {});
 }
 
 function parseTitle(text: string): string | null {
@@ -47,7 +41,14 @@ export function resolveJob(index: MatchingIndex, fact: FactContent, title: strin
   if (!career) return null;
   const entry = requireEntry(index, career);
   const strengths = computeCarryOver(index, entry);
-  return { fact, label: title, strengths, entry, months: parseMonths(fact.text) };
+  return {
+    fact,
+    label: title,
+    strengths,
+    namedEntry: entry,
+    entry,
+    months: findMonths(fact.text),
+  };
 }
 
 /** Reads "store manager, 15 years" and "15 years as a store manager" alike. */
@@ -55,7 +56,7 @@ export function findPastJobs(index: MatchingIndex, facts: FactContent[]): Job[] 
   return facts
     .flatMap((fact) => {
       const title = parseTitle(fact.text);
-      return title ? [{ fact, title, months: parseMonths(fact.text) ?? 0 }] : [];
+      return title ? [{ fact, title, months: findMonths(fact.text) ?? 0 }] : [];
     })
     .sort((first, second) => second.months - first.months)
     .slice(0, MAX_PAST_JOB_COUNT)

@@ -1,7 +1,8 @@
 import type { FactContent } from '../../../schemas/memory.ts';
 import type { CareerEntry, MatchingIndex } from '../matchingIndex.ts';
-import { getPhraseKey } from '../phrases.ts';
-import { findTopic, type Topic } from './topics.ts';
+import { getTopicKey } from '../phrases.ts';
+import { findTopics } from './findTopics.ts';
+import type { Topic } from './topics.ts';
 
 /** A field that the user studies or studied. `label` is the field. */
 export interface Study extends Topic {
@@ -19,13 +20,15 @@ const INCOMPLETE_PATTERN =
   /\b(?:studying|majoring|student|pursuing|working|dropped|not)\b|^studies|n['’]t\b/i;
 
 /** Reads "studied biology", "bachelor's in history" and "nursing student". */
-export function findStudy(index: MatchingIndex, fact: FactContent): Study | null {
+export function findStudies(index: MatchingIndex, fact: FactContent): Study[] {
   const field = FIELD_PATTERNS.map((pattern) => pattern.exec(fact.text)?.[1]).find(Boolean);
-  if (!field || NO_STUDY_PATTERN.test(fact.text)) return null;
+  if (!field || NO_STUDY_PATTERN.test(fact.text)) return [];
   const subject = field.replace(FIELD_SUFFIX_PATTERN, '').trim();
-  const topic = findTopic(index, { fact, subject, stance: 'positive' });
-  const isCompleted = !INCOMPLETE_PATTERN.test(fact.text);
-  return topic && { ...topic, fieldKey: getPhraseKey(subject), isCompleted };
+  return findTopics(index, { fact, subject, stance: 'positive' }).map((topic) => ({
+    ...topic,
+    fieldKey: getTopicKey(subject),
+    isCompleted: !INCOMPLETE_PATTERN.test(fact.text),
+  }));
 }
 
 /** True for "studied nursing" and a nurse, but not for "studied biology". */

@@ -70,7 +70,7 @@ export const ACTIVITY_LEXICON: LexiconEntry[] = [
     { 'term:older people': 1, 'code:31-112': 0.7 },
   ],
   [
-    'teaching, taught, tutoring, explaining things, training people, instructing',
+    'teaching, teacher, taught, tutoring, explaining things, training people, instructing',
     { 'term:teaching': 0.85, 'area:Teaching/Education': 0.5, 'code:25-2': 0.4 },
   ],
   [
@@ -129,7 +129,7 @@ export const ACTIVITY_LEXICON: LexiconEntry[] = [
       'area:Athletics': 0.6,
     },
   ],
-  ['driving', { 'code:53-3': 0.8 }],
+  ['driving, driver', { 'code:53-3': 0.8 }],
   [
     'research, experiments, lab, laboratory',
     { 'term:research': 0.7, 'code:19': 0.55, 'high:investigative': 0.3 },

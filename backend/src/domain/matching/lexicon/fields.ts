@@ -5,7 +5,7 @@ export const FIELD_LEXICON: LexiconEntry[] = [
   ['design', { 'area:Applied Arts and Design': 0.65, 'knowledge:Design': 0.15 }],
   [
     'art, visual arts, fine arts, drawing, sketching, painting, illustration, doodling',
-    { 'term:art': 0.6, 'term:drawing': 0.5, 'area:Visual Arts': 0.65 },
+    { 'term:art': 0.6, 'term:drawing': 0.5, 'area:Visual Arts': 0.55 },
   ],
   [
     'music, singing, guitar, piano, drums, band, instruments, composing',
@@ -67,7 +67,7 @@ export const FIELD_LEXICON: LexiconEntry[] = [
     { 'term:data': 0.8, 'term:data analysis': 0.7, 'area:Mathematics/Statistics': 0.5 },
   ],
   [
-    'science, stem',
+    'science, scientist, stem',
     {
       'term:science': 0.75,
       'code:19-1': 0.55,
@@ -120,6 +120,18 @@ export const FIELD_LEXICON: LexiconEntry[] = [
     { 'term:health': 0.6, 'category:healthcare': 0.6, 'area:Health Care Service': 0.4 },
   ],
   [
+    'nursing',
+    {
+      'code:29-114': 0.8,
+      'code:29-115': 0.8,
+      'code:29-116': 0.8,
+      'code:29-117': 0.8,
+      'code:29-206': 0.8,
+      'code:31-1131': 0.8,
+    },
+  ],
+  ['doctor, physician', { 'code:29-121': 0.8, 'code:29-122': 0.8, 'code:29-124': 0.8 }],
+  [
     'business',
     { 'term:business': 0.8, 'area:Business Initiatives': 0.55, 'category:business_finance': 0.4 },
   ],
@@ -147,7 +159,7 @@ export const FIELD_LEXICON: LexiconEntry[] = [
     { 'category:skilled_trades': 0.75, 'term:skilled trades': 0.8 },
   ],
   [
-    'construction, woodworking, carpentry, remodeling',
+    'construction, woodworking, carpentry, remodeling, building houses, building furniture',
     { 'area:Construction/Woodwork': 0.6, 'code:47-2': 0.35 },
   ],
   ['manufacturing, factory', { 'category:manufacturing': 0.7 }],

@@ -24,7 +24,7 @@ export const TRAIT_LEXICON: LexiconEntry[] = [
     { 'style:Social Orientation': 0.8, 'high:enterprising': 0.35, 'term:talking to people': 0.5 },
   ],
   [
-    'calm, calm under pressure, under pressure, level-headed, resilient, composed',
+    'calm, calm under pressure, well under pressure, good under pressure, level-headed, resilient, composed',
     {
       'style:Stress Tolerance': 0.8,
       'style:Self-Control': 0.6,
