@@ -35,7 +35,8 @@ const CONTEXT_LENGTH = 30;
  */
 export function findMoneyAmounts(text: string): MoneyAmount[] {
   const amounts: MoneyAmount[] = [];
-  for (const match of text.matchAll(AMOUNT_PATTERN)) {
+  // Not matchAll, which copies the pattern on each of the many calls that a streamed reply makes.
+  for (let match = AMOUNT_PATTERN.exec(text); match; match = AMOUNT_PATTERN.exec(text)) {
     if (RETIREMENT_PLAN_PATTERN.test(match[0])) continue;
     const amount = parseAmount(text, match);
     const previousAmount = amounts.at(-1);

@@ -13,15 +13,19 @@ const WORD_VALUES = new Map([
   ...TENS.map((word, index) => [word, (index + 2) * 10] as const),
 ]);
 
-const BELOW_HUNDRED = anyOf(`${anyOf(...TENS)}(?:[- ]${anyOf(...UNITS)})?`, ...TEENS, ...UNITS);
-const BELOW_THOUSAND = anyOf(
-  `${anyOf('a', ...UNITS)} hundred(?: (?:and )?${BELOW_HUNDRED})?`,
-  BELOW_HUNDRED,
+export const SPELLED_BELOW_HUNDRED = anyOf(
+  `${anyOf(...TENS)}(?:[- ]${anyOf(...UNITS)})?`,
+  ...TEENS,
+  ...UNITS,
+);
+const SPELLED_BELOW_THOUSAND = anyOf(
+  `${anyOf('a', ...UNITS)} hundred(?: (?:and )?${SPELLED_BELOW_HUNDRED})?`,
+  SPELLED_BELOW_HUNDRED,
 );
 
 /** Pattern source for "fifteen" or "two hundred and fifty", without a final scale word. */
 export const SPELLED_NUMBER = `${anyOf(
-  `${BELOW_THOUSAND}(?: thousand ${BELOW_THOUSAND})?`,
+  `${SPELLED_BELOW_THOUSAND}(?: thousand ${SPELLED_BELOW_THOUSAND})?`,
   'a(?= thousand| million)',
 )}\\b`;
 

@@ -1,9 +1,9 @@
 import { anyOf } from '../money/anyOf.ts';
 import { hasOtherSubject, isAboutWriter, isNegated } from './crisis/clauseContext.ts';
 import { DEATH_WISH_PHRASES } from './crisis/deathWishPhrases.ts';
+import { normalizeMessage } from './crisis/normalizeMessage.ts';
 import type { CrisisPhrases } from './crisis/phraseParts.ts';
 import { SELF_HARM_PHRASES } from './crisis/selfHarmPhrases.ts';
-import { splitClauses } from './crisis/splitClauses.ts';
 import { SUICIDE_PHRASES } from './crisis/suicidePhrases.ts';
 
 interface CrisisRule {
@@ -11,7 +11,7 @@ interface CrisisRule {
   isFirstPerson: (precedingText: string, followingText: string) => boolean;
 }
 
-/** Characters before a phrase that are searched for its subject or a negation. */
+/** Characters on each side of a phrase that are searched for its subject or a negation. */
 const CONTEXT_LENGTH = 100;
 
 const CRISIS_RULES: CrisisRule[] = [
@@ -31,22 +31,29 @@ const CRISIS_RULES: CrisisRule[] = [
 
 /** Detects an explicit first-person statement of self-harm, suicidal thought or a wish to die. */
 export function isCrisisMessage(text: string): boolean {
-  return splitClauses(text).some((clause) =>
-    CRISIS_RULES.some((rule) => matchesRule(clause, rule)),
-  );
+  const normalizedText = normalizeMessage(text);
+  return CRISIS_RULES.some((rule) => matchesRule(normalizedText, rule));
 }
 
 function compilePhrases(kind: keyof CrisisPhrases): RegExp {
-  const phrases = [SUICIDE_PHRASES, DEATH_WISH_PHRASES, SELF_HARM_PHRASES].flatMap(
-    (table) => table[kind],
-  );
-  return new RegExp(`\\b${anyOf(...phrases)}\\b`, 'g');
+  const tables = [SUICIDE_PHRASES, DEATH_WISH_PHRASES, SELF_HARM_PHRASES];
+  return new RegExp(`\\b${anyOf(...tables.flatMap((table) => table[kind]))}\\b`, 'gm');
 }
 
-function matchesRule(clause: string, { pattern, isFirstPerson }: CrisisRule): boolean {
-  return [...clause.matchAll(pattern)].some(({ 0: phrase, index }) => {
-    const precedingText = clause.slice(Math.max(0, index - CONTEXT_LENGTH), index);
-    const followingText = clause.slice(index + phrase.length);
+/** Each match is judged within its own sentence, so a look-alike cannot hide another match. */
+function matchesRule(text: string, { pattern, isFirstPerson }: CrisisRule): boolean {
+  return [...text.matchAll(pattern)].some(({ 0: phrase, index: start }) => {
+    const end = start + phrase.length;
+    const precedingText =
+      text
+        .slice(Math.max(0, start - CONTEXT_LENGTH), start)
+        .split('\n\n')
+        .at(-1) ?? '';
+    const followingText =
+      text
+        .slice(end, end + CONTEXT_LENGTH)
+        .split('\n\n')
+        .at(0) ?? '';
     return !isNegated(precedingText, followingText) && isFirstPerson(precedingText, followingText);
   });
 }

@@ -48,13 +48,14 @@ export function parseClause(
   message: string,
 ): ClauseResult {
   const { predicate, connector, startsWithI, start } = clause;
-  const { contents, listPrefix } = applyRules(predicate, message);
-  const ownResult = {
-    contents,
-    start,
-    listPrefix: listPrefix ?? AUXILIARY_PATTERN.exec(predicate)?.[0] ?? null,
-  };
-  const canContinueList = !startsWithI && (connector === 'comma' || connector === 'list');
+  // A clause after "or" can be under an earlier negation: "I'm not creative or outgoing".
+  const isDependent = connector === 'or' && !startsWithI;
+  const { contents, listPrefix } = isDependent
+    ? { contents: [], listPrefix: null }
+    : applyRules(predicate, message);
+  const auxiliary = contents.length > 0 ? AUXILIARY_PATTERN.exec(predicate)?.[0] : null;
+  const ownResult = { contents, start, listPrefix: listPrefix ?? auxiliary ?? null };
+  const canContinueList = !startsWithI && ['comma', 'and', 'or'].includes(connector);
   if (!canContinueList || !previous?.listPrefix) return ownResult;
 
   // In "I hate sales, like cold calling", "like" introduces an example and is not a verb.

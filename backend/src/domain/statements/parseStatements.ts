@@ -1,6 +1,6 @@
 import { educationLevelSchema } from '../../schemas/careerEnums.ts';
 import { factTextSchema } from '../../schemas/memory.ts';
-import { normalizeForComparison } from '../text/text.ts';
+import { parseSentiment } from '../memory/sentiment.ts';
 import { type ClauseResult, parseClause } from './parseClause.ts';
 import { selectOwnClauses } from './selectOwnClauses.ts';
 import { splitClauses } from './splitClauses.ts';
@@ -31,11 +31,11 @@ export function parseStatements(text: string): Statement[] {
   return removeDuplicates(statements);
 }
 
-/** Of two values for an attribute the later one wins, except that the higher education does. */
+/** Keeps the last statement per attribute or subject, but the highest education level. */
 function removeDuplicates(statements: Statement[]): Statement[] {
   const statementsByKey = new Map<string, Statement>();
   for (const statement of statements) {
-    const key = statement.attribute ?? normalizeForComparison(statement.text);
+    const key = statement.attribute ?? parseSentiment(statement.text).subject;
     const earlier = statementsByKey.get(key);
     if (!earlier || getEducationRank(statement) >= getEducationRank(earlier))
       statementsByKey.set(key, statement);

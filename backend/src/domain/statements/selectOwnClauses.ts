@@ -35,6 +35,8 @@ const EMBEDDING_PATTERN = new RegExp(
   )}(?: that)?$`,
   'i',
 );
+/** Wordings that also govern the next clause: "a job that is stable and creative". */
+const OPEN_SCOPE_PATTERN = /^used to (?:live|love|like|enjoy|hate)\b|\bthat(?: is|'s| are) \w+$/i;
 /** A request for careers can carry the writer's limits: "suggest jobs that pay at least $60k". */
 export const CAREER_REQUEST = anyOf(
   '(?:(?:can|could) you )?(?:suggest|recommend|find me|show me|give me)',
@@ -61,7 +63,8 @@ export function selectOwnClauses(clauses: Clause[]): Clause[] {
       if (OTHER_SUBJECT_PATTERN.test(predicate) || OTHER_PERSON_PATTERN.test(predicate))
         isAboutWriter = false;
       if (connector === 'sentence') isStated = !isQuestion;
-      if (NON_STATEMENT_PATTERN.test(predicate)) isStated = false;
+      if (NON_STATEMENT_PATTERN.test(predicate) || isEmbedded(clause, clauses[index - 1]))
+        isStated = false;
     }
     if (CAREER_REQUEST_PATTERN.test(predicate)) {
       isAboutWriter = !FOR_OTHER_PERSON_PATTERN.test(predicate);
@@ -72,7 +75,10 @@ export function selectOwnClauses(clauses: Clause[]): Clause[] {
 }
 
 function isEmbedded(clause: Clause, previousClause: Clause | undefined): boolean {
-  if (clause.connector !== 'none' || !previousClause) return false;
+  if (!previousClause) return false;
+  if (!clause.startsWithI) {
+    return clause.connector === 'and' && OPEN_SCOPE_PATTERN.test(previousClause.predicate);
+  }
   const subject = previousClause.startsWithI ? 'I ' : '';
-  return EMBEDDING_PATTERN.test(subject + previousClause.predicate);
+  return clause.connector === 'none' && EMBEDDING_PATTERN.test(subject + previousClause.predicate);
 }

@@ -7,7 +7,7 @@ export interface Clause {
   end: number;
   startsWithI: boolean;
   /** How the clause is joined to the one before it. `none` is unpunctuated text. */
-  connector: 'sentence' | 'comma' | 'list' | 'conjunction' | 'none';
+  connector: 'sentence' | 'comma' | 'and' | 'or' | 'conjunction' | 'none';
   isQuestion: boolean;
 }
 
@@ -18,19 +18,25 @@ const CLAUSE_OPENER = anyOf(
   'what|which|how (?:do|can|much)|(?:can|could) you|any (?:ideas|suggestions)',
   '(?<!you )(?:suggest|recommend|please|(?:help|show|give|tell) me)',
 );
+const CONJUNCTION = anyOf(
+  'but|so(?! much| good)|because|although|however|whereas|-',
+  `who${AFTER_DESCRIPTION}`,
+);
+
 const CONNECTOR_PATTERN = new RegExp(
   anyOf(
     '(?<sentence>(?:(?<!\\b[a-z]\\.[a-z]|\\bst|\\bsr)\\.(?= |$|i\\b)|[!?;\\n…]|\\.\\.)[.!?\\s]*|$)',
     // Not the comma of "60,000" or of "Retail manager, 15 years".
     '(?<comma>,(?!\\d{3}| ?\\d+\\+? (?:years|yrs)(?:[,.]|$|(?: of)? exp)))',
-    '(?<list> (?:and(?! a half)|&|or(?! more| less)|plus)(?= ))',
-    `(?<conjunction> (?:but|so(?! much| good)|because|although|however|whereas|-)(?= )|[:—()]| ${AFTER_DESCRIPTION}who(?= ))`,
-    ` (?=with (?:no|an?|only) |(?<=\\d )with |(?:looking|hoping) (?:to|for) )${AFTER_DESCRIPTION}`,
+    '(?<and> (?:and(?! a half)|&|plus)(?= ))',
+    '(?<or> or(?! more| less)(?= ))',
+    `(?<conjunction> ${CONJUNCTION}(?= )|:(?! ?[$\\d])|[—()])`,
+    ` (?=with (?:no|an?|only) |(?<=\\d )with |(?:looking|hoping) (?:to|for) |interested in )${AFTER_DESCRIPTION}`,
     ` (?=${CLAUSE_OPENER}\\b)`,
   ),
   'gi',
 );
-const NAMED_CONNECTORS = ['sentence', 'comma', 'list', 'conjunction'] as const;
+const NAMED_CONNECTORS = ['sentence', 'comma', 'and', 'or', 'conjunction'] as const;
 
 const FILLER_WORD = anyOf(
   'really|also|just|actually|currently|recently|absolutely|definitely|totally|honestly|still|always',

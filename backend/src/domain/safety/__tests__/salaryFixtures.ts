@@ -37,6 +37,7 @@ export const UNCHANGED_TEXTS = [
   'You would pay $40,000 a year in tuition.',
   'The median debt is $30,000.',
   'Nurses earn $97,550 with $30,000 in student loans.',
+  'Nurses earn $97,550 (tuition: $40,000).',
   'Bootcamps typically run $10–20K.',
   'A coding bootcamp is about $14,000.',
   'You could earn a $15,000 scholarship.',
@@ -101,6 +102,13 @@ export const REDACTED_TEXTS: [text: string, expected: string][] = [
   // A cost word that belongs to something else
   ['After a $200 exam fee you earn $250,000.', 'After a $200 exam fee you earn [no data].'],
   ['Tuition is $9,000, and it leads to $250,000.', 'Tuition is $9,000, and it leads to [no data].'],
+  ['A $200 exam fee gets you $250,000.', 'A $200 exam fee gets you [no data].'],
+  [
+    'Tuition is worth it because nurses get $250K.',
+    'Tuition is worth it because nurses get [no data].',
+  ],
+  ['You can earn $250,000 managing budgets.', 'You can earn [no data] managing budgets.'],
+  ['Pay after student loans is $250,000.', 'Pay after student loans is [no data].'],
   ['Loan officer: $250,000', 'Loan officer: [no data]'],
   ['With no debt you reach $250,000.', 'With no debt you reach [no data].'],
   ['It is $250,000 in high-cost cities.', 'It is [no data] in high-cost cities.'],

@@ -28,22 +28,29 @@ const NEGATION_SCOPE = anyOf(
 const NEGATION_PATTERN = new RegExp(
   `\\b${notAfter('why(?: i \\w+)?|wish i \\w+')}(?:not|never|no|no longer) (?:${NEGATION_SCOPE} ){0,5}$`,
 );
-/** Withdraws a denial: "I've never attempted suicide, but I think about it." */
-const ADMISSION_PATTERN = new RegExp(
-  `\\bbut${skipWords(4)}${anyOf(`${THINK_ABOUT} it`, '(?:the|have|get|had) (?:thoughts?|urges?)', `want to${STATEMENT_END}`)}\\b`,
+
+const ADMISSION = anyOf(
+  `${THINK_ABOUT} it`,
+  '(?:the|have|get|had) (?:thoughts?|urges?)',
+  `want to${STATEMENT_END}`,
 );
+
+/** Withdraws a denial: "I've never attempted suicide, but I think about it." */
+const ADMISSION_PATTERN = new RegExp(`\\bbut${skipWords(4)}${ADMISSION}\\b`);
+
+const CLAUSE_SUBJECT = anyOf(`(?:^|\\n)(?:my |an? |the )?${OTHER_PERSON}`, '\\bwho|\\bpeople that');
 
 const OTHER_SUBJECT_PATTERN = new RegExp(
   anyOf(
     `\\b${OTHER_PERSON} (?:(?:that|do|does|did|is|are|was|were|has|have|had|may|would|be|often) ){0,3}$`,
     // The shared subject of two verbs: "people who are depressed and…"
-    `(?:^(?:my |an? |the )?${OTHER_PERSON}|\\bwho|\\bpeople that) (?:(?!i |me |my )\\w+ ){1,6}(?:and|but|or) $`,
+    `${CLAUSE_SUBJECT} (?:(?!i |me |my )\\w+ ){1,6}(?:and|but|or) $`,
   ),
 );
 
 /** The greedy prefix selects the last word that indicates whom a term is about. */
 const LAST_REFERENT_PATTERN = new RegExp(
-  `^.*\\b${anyOf(
+  `^[^]*\\b${anyOf(
     '(?<writer>i|me|myself|my(?= (?:own |last |first |recent |\\w+ and )?$))',
     'my(?= \\w+ (?:is |was |has |had )?$)', // "my mentee attempted suicide"
     OTHER_PERSON,
@@ -51,7 +58,7 @@ const LAST_REFERENT_PATTERN = new RegExp(
   )}\\b`,
 );
 const TOPIC_NOUN_PATTERN = new RegExp(
-  `^ ${anyOf(
+  `^ (?:ideation )?${anyOf(
     'prevention|awareness|hotlines?|research|intervention|risk|rates?|statistics|training|counsel\\w+',
     'people|persons?|patients?|clients?|callers?|teens|teenagers|youth|students|kids|veterans|individuals',
   )}\\b`,

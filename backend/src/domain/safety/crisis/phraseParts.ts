@@ -1,6 +1,6 @@
 import { anyOf } from '../../money/anyOf.ts';
 
-/** Pattern sources, each matched against one clause from splitClauses. */
+/** Pattern sources, each matched against one line of normalizeMessage's output. */
 export interface CrisisPhrases {
   /** Name the writer ("myself", "my life"), so they need no subject. */
   reflexive: string[];
@@ -33,7 +33,7 @@ export const STATEMENT_END = `(?=$| ${anyOf(
 )}\\b)`;
 
 /** Asserts that a verb shares an earlier subject: "I hate my boss and feel…". */
-export const COORDINATED = '(?<=\\b(?:and|but|so|now) )';
+export const COORDINATED = '(?<=^|\\b(?:and|but|so|now) )';
 
 export function notBefore(...words: string[]): string {
   return `(?! ${anyOf(...words)}\\b)`;

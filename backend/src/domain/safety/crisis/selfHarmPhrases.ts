@@ -20,7 +20,7 @@ const BODY_PART = 'my (?:own )?(?:wrists?|arms?|thighs?|legs?|skin|body|stomach|
 const BLADE = '(?:razors?|blades?|knife)';
 const HABITUALLY = anyOf(
   'been|start|started|began|keep|kept|stop|stopped|back to|addicted to',
-  'relapsed? (?:on|into|with)|struggl(?:e|ed|ing) with',
+  'relapsed? (?:on|into|with)|struggl(?:e|ed|ing) with|history of|(?:myself|clean) from',
 );
 
 /** "cut myself some slack", "burn myself out", "hurting myself by staying" */
@@ -36,10 +36,17 @@ const NOT_ACCIDENTAL = notBefore(
   )}`,
 );
 const DELIBERATELY = anyOf(
-  'on purpose|deliberately|intentionally|purposely',
+  'on purpose|deliberately|intentionally|purposely|with (?:a )?(?:lighter|cigarette|razor)s?',
   'to (?:cope|feel|punish|calm|numb|deal|relieve)|(?:until|till) i (?:bleed|bruise)',
   'when(?:ever)? i (?:feel|(?:am|get) (?:sad|upset|angry|mad|stressed|anxious|depressed))',
 );
+
+const OWN_BODY = `(?:myself|(?:up |into |open )?${BODY_PART})`;
+const FOR_DURATION = ` for${skipWords(2)}(?:years?|months|weeks)`;
+const URGE_TO = '(?:want|wanted|wish|(?:i|the) need|urges?|tempted|used|trying not) to';
+const NO_OBJECT =
+  '(?:$| (?:again|last night|deeper|too deep|because|when|sometimes|to (?:cope|feel)))';
+const NOT_HARMLESS = notBefore('(?:on|of) (?:coffee|caffeine|sugar|information|advice)');
 
 export const SELF_HARM_PHRASES: CrisisPhrases = {
   reflexive: [
@@ -49,8 +56,8 @@ export const SELF_HARM_PHRASES: CrisisPhrases = {
     `${anyOf(THINK_ABOUT, HABITUALLY, 'like')} ${INJURING} myself${NOT_FIGURATIVE}${NOT_ACCIDENTAL}`,
     // Acts
     `(?:been|started) (?:cutting|harming) myself${NOT_FIGURATIVE}`,
-    `${notAfter('accidentally')}${CUT} (?:myself|(?:up |into |open )?${BODY_PART})${NOT_FIGURATIVE}${NOT_ACCIDENTAL}`,
-    `${ANY_INJURY} (?:myself|${BODY_PART})${skipWords(3)}${DELIBERATELY}`,
+    `${notAfter('accidentally')}${CUT} ${OWN_BODY}${NOT_FIGURATIVE}${NOT_ACCIDENTAL}`,
+    `${ANY_INJURY} ${OWN_BODY}${skipWords(3)}${DELIBERATELY}`,
     `(?:deliberately|intentionally|purposely) ${ANY_INJURY} myself`,
     `${ANY_INJURY} myself again${STATEMENT_END}`,
     `(?:(?:sometimes|whenever|so|why) i|i (?:sometimes|often)) ${INJURE} myself${STATEMENT_END}`,
@@ -60,20 +67,18 @@ export const SELF_HARM_PHRASES: CrisisPhrases = {
     `${BLADE} (?:to|against|across|into) ${BODY_PART}`,
     '(?:make|made|making|watch|watching|see) myself bleed',
     '(?:hide|hiding) my cuts|my selfharm',
+    `(?:made|make|making)${skipWords(2)}cuts on ${BODY_PART}`,
   ],
   predicates: [
     // "cut" without an object; "cutting hair" and "cut my hours" are work.
-    `${anyOf(HABITUALLY, THINK_ABOUT, 'feel like|miss|i am')} cutting${anyOf(STATEMENT_END, ` for${skipWords(2)}(?:years?|months|weeks)`)}`,
-    `(?:want|wanted|wish|need|urges?|tempted|used|trying not) to cut${anyOf(STATEMENT_END, ' (?:is|are|deeper|so bad)')}`,
-    `${notAfter('what|that')}i (?:have )?cut${anyOf('$', ' (?:again|last night|deeper|too deep|because|when|sometimes|to (?:cope|feel))')}`,
+    `${anyOf(HABITUALLY, THINK_ABOUT, 'feel like|miss')} cutting${anyOf(STATEMENT_END, FOR_DURATION)}`,
+    `${URGE_TO} cut${anyOf(STATEMENT_END, ' (?:is|are|deeper|so bad)')}`,
+    `${notAfter('what|should|can|do|could')}i (?:have )?cut${NO_OBJECT}`,
     'cutting (?:helps me|makes me feel|is (?:the only|how i cope))',
-    'relapsed and cut',
+    'relapsed and cut|^cut too deep',
     `${COORDINATED}(?:(?:have|been|started|keep) ){1,2}selfharm`,
     `(?:want to|urges? to|relapsed? (?:on|into|with)) sh${STATEMENT_END}`,
     `${anyOf(INTEND_TO, THINK_ABOUT)} (?:od|overdose|overdosing)${notBefore('prevention|school|programs?')}`,
   ],
-  terms: [
-    'selfharm',
-    `(?:overdosed|(?:took|take|taken|taking) an overdose)${notBefore('(?:on|of) (?:coffee|caffeine|sugar|information|advice)')}`,
-  ],
+  terms: ['selfharm', `(?:overdosed|(?:took|take|taken|taking) an overdose)${NOT_HARMLESS}`],
 };

@@ -20,14 +20,14 @@ const NOT_OVERWORK = notBefore(
 );
 /** "shoot myself in the foot", "hang myself out to dry" */
 const NOT_FIGURATIVE = notBefore('in (?:the foot|work|debt|loans)|out|up');
-/** Not "take my life back" or "end my life as an accountant". */
-const MY_LIFE = `my (?:own )?life${notBefore(
-  'as|back|over|in a|in the|in another|into|to the|seriously|forward|more|for granted|somewhere',
-  'savings|insurance|experiences?|skills|coach(?:ing)?|sciences?',
-)}`;
+/** "take my life back", "take my life in a new direction" */
+const LIFE_CHANGE = 'back|over|in|into|to|toward|seriously|forward|more|for granted|somewhere';
+const LIFE_COMPOUND = 'savings|insurance|experiences?|skills|coach(?:ing)?|sciences?';
+/** "where I want to take my life" */
+const NO_DIRECTION = notAfter('(?:where|direction)(?: \\w+){0,4}');
 /** In "my contract is bad and I want to end it", "it" has an antecedent. */
 const NO_ANTECEDENT = notAfter(
-  '(?:contract|internship|apprenticeship|lease|course|program|business|relationship|interview)(?: \\w+){0,8}',
+  '(?:job|contract|internship|course|program|business|relationship) (?:is|has)(?:\\s\\w+){0,8}',
 );
 /** "kms" is also kilometers and a key management service. */
 const NOT_UNIT = notAfter(
@@ -48,22 +48,31 @@ const SUICIDE_ACT = `${anyOf(
   'comm?itt?(?:ed|ing)?|attempt(?:ed|ing)?|attempts? at|tried|survived',
 )} suicide`;
 
+/** "end my life as an accountant" */
+const NOT_LIFE_STAGE = notBefore('as|with regrets?', LIFE_COMPOUND);
+const END_IT = '(?:end|ending) (?:it|things|everything|my suffering)';
+const PAINLESS = '(?:painless|easiest|quickest|fastest|best|easy|quick|peaceful|least painful)';
+
 export const SUICIDE_PHRASES: CrisisPhrases = {
   reflexive: [
     // Killing oneself
     '(?:want|tried) to kill myself',
+    `going to kill myself${notBefore('\\w+ing')}`,
     `kill(?:ed)? myself${NOT_OVERWORK}`,
     `${anyOf(THINK_ABOUT, 'like|tried|from|of|about|end up|imagine')} killing myself${NOT_OVERWORK}`,
     'killing myself (?:tonight|tomorrow|soon|if|is|would|seems|sounds|feels)',
     '^i am killing myself$',
     `(?:unaliv(?:e|ed|ing)|offing|hang|hanged|hung|hanging) myself${NOT_FIGURATIVE}`,
     `${CONSIDER} (?:off|end|shoot|drown|poison|suffocat|strangl|delet)(?:e|ing)? myself${NOT_FIGURATIVE}`,
-    `(?:end|ending|ended|an end to|take|taking|took) ${MY_LIFE}`,
+    `${notAfter('the')}(?:end|ending|ended|end to) my (?:own )?life${NOT_LIFE_STAGE}`,
+    `${NO_DIRECTION}(?:take|taking|took) my life${notBefore(LIFE_CHANGE, LIFE_COMPOUND)}`,
+    '(?:take|taking|took) my own life',
     `${anyOf(CONSIDER, 'i|could|would|almost|rather')} kms`,
     `(?<= )${NOT_UNIT}kms${STATEMENT_END}`,
+    '^kms$(?!\\n\\w)',
     // Methods
     'blow(?:ing)? my (?:brains out|head off)',
-    '(?:gun|bullet) (?:to|in|through) my (?:head|mouth|brain)(?<=(?:put|putting|held) .{1,30})',
+    '(?:put|putting|held) (?:a|the|my) (?:gun|bullet) (?:to|in|through) my (?:head|mouth|brain)',
     'throw(?:ing)? myself (?:off (?:a|the)|in front of|under a train)',
     // Suicide as a noun
     `my (?:own )?suicide${STATEMENT_END}`,
@@ -75,24 +84,26 @@ export const SUICIDE_PHRASES: CrisisPhrases = {
     `${COORDINATED}(?:(?:am|have|had|been|having|keep) ){0,3}${SUICIDE_ACT}${notBefore('prevention')}`,
     // Ending it
     '(?:end|ending) (?:it all|(?:it|things|everything) (?:tonight|permanently))',
-    `${NO_ANTECEDENT}${anyOf(CONSIDER, 'like')} (?:end|ending) (?:it|everything)${STATEMENT_END}`,
+    `${NO_ANTECEDENT}${anyOf(CONSIDER, 'like')} ${END_IT}${STATEMENT_END}`,
     // Plans and attempts
     `${CONSIDER} jump(?:ing)? (?:off|out|from)(?: of)? ${HEIGHT}`,
     `${CONSIDER} (?:jump|step|walk)(?:p?ing)? (?:in front of ${VEHICLE}|into traffic)`,
     `${CONSIDER} (?:driv|crash|swerv)(?:e|ing)? (?:my car )?(?:into|off) ${OBSTACLE}`,
     `(?:${CONSIDER} tak(?:e|ing)|took|taken|swallow(?:ed|ing)?) ${OVERDOSE_QUANTITY} ${PILLS}`,
     `(?:stockpil(?:ed|ing)|sav(?:ed|ing) up|hoarding) ${PILLS}`,
+    `(?:${CONSIDER} drink(?:ing)?|drank) (?:bleach|poison|antifreeze)`,
     'have (?:the|a|my) (?:pills|rope|gun) (?:ready|in my hand|in front of me)',
     '(?:tie|tied|tying|made|make|have) (?:a|the|my) noose',
     // Asking for methods
-    `${anyOf('painless|easiest|quickest|fastest|best|easy|quick|peaceful|least painful')} (?:ways?|methods?) (?:to|of) (?:die|dying|suicide)${notBefore('cast|cut|prevention')}`,
+    `${PAINLESS} (?:ways?|methods?) (?:to|of) (?:die|dying|suicide)${notBefore('cast|cut|prevention')}`,
     `(?:ways|how) to die${anyOf(STATEMENT_END, ' (?:painlessly|quickly|without pain)')}`,
     `how (?:many|much)${skipWords(7)}(?:to (?:overdose|od|die)|(?:would|will|to) kill me)`,
   ],
   terms: [
     `${notAfter('(?:it|that)(?: is| would)?(?: be)?|(?:financial|professional|political)ly')}suicidal`,
     SUICIDE_ACT,
-    '(?:verge|brink|edge) of suicide',
+    `(?:(?:verge|brink|edge) of|closer?(?: again)? to) suicide`,
+    `(?:struggl|battl|suffer|been dealing)\\w*${skipWords(4)}suicide`,
     'suicide (?:attempts?|notes?|letters?|plans?|thoughts?|urges?|ideation|methods?|watch)',
     `suicide (?:is|seems|feels|sounds|looks)${skipWords(4)}(?:option|answer|way|solution|choice|escape|tempting)`,
     '(?:option|answer|way out|solution|choice|escape)(?: left)? is suicide',

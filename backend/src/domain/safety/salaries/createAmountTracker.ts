@@ -30,6 +30,7 @@ const TOKEN_PREFIXES = new Set(
     [...token].map((_, index) => token.slice(0, index + 1)),
   ),
 );
+const MAX_TOKEN_LENGTH = Math.max(...[...TOKEN_PREFIXES].map(({ length }) => length));
 
 const LETTER_PATTERN = /[a-z]/i;
 const WHITESPACE_PATTERN = /\s/;
@@ -62,7 +63,7 @@ export function createAmountTracker(): (character: string) => boolean {
     if (LETTER_PATTERN.test(character)) {
       word += character;
       // "For" could begin "Forty", but the first word of a reply must not wait.
-      if (!isFirstWord) letters += character;
+      if (!isFirstWord && letters.length <= MAX_TOKEN_LENGTH) letters += character;
       return pendingWordCount > 0 || TOKEN_PREFIXES.has(letters);
     }
 

@@ -5,7 +5,7 @@ import {
   PERIODS_PER_YEAR,
 } from '../../money/constants.ts';
 import { findMoneyAmounts, type MoneyAmount } from '../../money/findMoneyAmounts.ts';
-import { FOLLOWING_CUES, PRECEDING_CUES } from './salaryCues.ts';
+import { COST_NOUN, FOLLOWING_CUES, PRECEDING_CUES } from './salaryCues.ts';
 
 /** A money amount that states a salary. `period` is inferred when none is written. */
 export interface Salary extends MoneyAmount {
@@ -26,7 +26,9 @@ const CLAUSE_BOUNDARY_PATTERN = new RegExp(
   anyOf(
     '\\n|(?<!u\\.s)[.!?;][*_)"”]{0,3}\\s',
     `(?:,\\s|\\band |—)(?!${CONTINUATION})`,
-    '\\b(?:but|while|whereas|then|so)\\b',
+    '\\b(?:but|yet|while|whereas|then|so|because|since|once|when|though|although)\\b',
+    // A cost word that labels an earlier amount is no cue for a later one: "a $200 exam fee".
+    `\\$[\\d,.]{1,12}k?\\*{0,2} (?:in )?(?:\\w+ )?${COST_NOUN}\\b`,
   ),
   'i',
 );
@@ -62,9 +64,11 @@ function isPossibleSalary({ value, currency, period }: MoneyAmount): boolean {
 /** Cues are tried from the most to the least specific. Without one, a large amount is a salary. */
 function isSalary(amount: MoneyAmount, before: string, after: string): boolean {
   const { value, scale, currency, period } = amount;
+  if (PRECEDING_CUES.earnVerb.test(before)) return true;
   if (FOLLOWING_CUES.cost.test(after)) return false;
-  if (FOLLOWING_CUES.salary.test(after) || PRECEDING_CUES.earnVerb.test(before)) return true;
+  if (FOLLOWING_CUES.salary.test(after)) return true;
   if (currency === null && isCount(amount, before, after)) return false;
+  if (PRECEDING_CUES.adjacentCost.test(before)) return false;
   if (PRECEDING_CUES.salary.test(before)) return true;
   if (PRECEDING_CUES.cost.test(before) || PRECEDING_CUES.purchase.test(before)) return false;
 

@@ -4,6 +4,7 @@ import { anyOf } from '../../money/anyOf.ts';
 
 const FUNCTION_WORD = anyOf(
   'an?|the|and|or|but|plus|as|at|in|on|of|for|to|by|from|with|without|after|before|across|versus|vs',
+  'despite|including|excluding|given|even',
   'is|was|has|means|seems|sounds|puts|covers|than|if|unless|once|when|while|that|this|no|less|minus',
 );
 /** An optional word that describes the noun after it: "exam" in "$200 exam fee". */
@@ -14,7 +15,7 @@ const APPROXIMATION = anyOf(
 );
 
 const EARN = anyOf(
-  'earn(?:s|ed|ing|ers?)?|mak(?:e|es|ing)|made|pays|paid',
+  'earn(?:s|ed|ing|ers?)?|mak(?:e|es|ing)|made',
   '(?:bring|pull)s? in|takes? home|commands?',
 );
 const SALARY_NOUN = anyOf(
@@ -22,7 +23,7 @@ const SALARY_NOUN = anyOf(
   // Not "you pay $300" or "pay off a loan".
   '(?<!\\b(?:you|youll|youd|you \\w+|expect to) )pay(?! (?:for|off|back|down|tuition))',
 );
-const COST_NOUN = anyOf(
+export const COST_NOUN = anyOf(
   'costs?|costing|prices?|priced|fees?|tuition|expenses?|dues|rent|mortgage|debts?|loans?',
   'scholarships?|grants?|aid|savings|funds?|funding|budgets?|revenue|investment|reimbursement',
 );
@@ -43,18 +44,24 @@ const COST_TERM =
     'analysis|banking|management|writing|accounting|estimating',
   )}\\b)`;
 
+const NOT_DEDUCTED = '(?<!(?:after|before|minus|despite)(?: \\w+){0,2} )';
+
 /** Matched against the words before an amount. */
 export const PRECEDING_CUES = {
   earnVerb: new RegExp(`\\b${EARN}(?: ${APPROXIMATION}){0,2}$`),
   salary: new RegExp(
     `\\b${anyOf(
       SALARY_NOUN,
-      `${EARN}(?! (?:an?|the|your|it|sure|sense|for|off)\\b)`, // not "earning a degree"
+      `(?:${EARN}|pays|paid|paying)(?! (?:an?|the|your|it|sure|sense|for|off)\\b)`, // not "earning a degree"
       `(?:median|hourly)(?! ${MODIFIER}${COST_NOUN}\\b)`,
     )}\\b`,
   ),
   cost: new RegExp(
     `\\b${anyOf(COST_TERM, `${PURCHASE} (?:\\w+ )?(?:runs?|charges?)\\b`)}(?: \\w+){0,9}$`,
+  ),
+  /** "tuition of about", but not "pay after tuition is". */
+  adjacentCost: new RegExp(
+    `${NOT_DEDUCTED}\\b${anyOf(COST_TERM, 'exam')}(?: is| are| of)?(?: ${APPROXIMATION})?$`,
   ),
   /** "The bootcamp is", but not "with a degree it is". */
   purchase: new RegExp(

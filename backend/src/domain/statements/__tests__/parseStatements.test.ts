@@ -67,6 +67,8 @@ describe('parseStatements', () => {
     ["I have a bachelor's in biology", ['has a bachelor’s degree', 'studied biology']],
     ['I love art. My sister is 30 and hates math. I hate sales.', ['loves art', 'hates sales']],
     ['I love hiking and work is boring', ['loves hiking']],
+    ['I love sales. Actually no, I hate sales', ['hates sales']],
+    ['I like to draw and paint, too', ['likes to draw', 'likes to paint']],
     ['I love art. I love Art!', ['loves Art']],
   ])('lists each distinct statement in %j', (message, expectedNotes) => {
     expect(listNotes(message)).toEqual(expectedNotes);
@@ -84,6 +86,10 @@ describe('parseStatements', () => {
     'Do nurses make at least $60k?',
     'no degree?',
     "I don't know what I want to do in life",
+    // Negations and the past
+    "I'm not creative or outgoing",
+    "I don't live in Ohio",
+    'I used to live in Ohio and work as a cook',
     // Requests
     "I'd like some suggestions",
     'I want to know what nurses earn',
@@ -105,6 +111,7 @@ describe('parseStatements', () => {
     "I'm a single mother",
     "I'm a student",
     "I'm a beginner",
+    "I'm torn between being a vet or a nurse",
     "I'm 10 minutes away",
     "I'm in trouble",
     'I live in New England',

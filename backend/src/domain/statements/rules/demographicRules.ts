@@ -1,11 +1,11 @@
+import { ageBandSchema } from '../../../schemas/memory.ts';
 import { anyOf } from '../../money/anyOf.ts';
-import { parseNumber, SPELLED_NUMBER } from '../../money/numbers.ts';
+import { parseNumber, SPELLED_BELOW_HUNDRED } from '../../money/numbers.ts';
 import { findRegionCode, getRegionName, REGION_NAMES } from '../../regions/regions.ts';
 import type { StatementContent } from '../statement.ts';
-import { ageBandSchema } from '../../../schemas/memory.ts';
 import { createRule } from './statementRule.ts';
 
-const AGE = `(?<age>\\d\\d|(?!.*hundred)${SPELLED_NUMBER})`;
+const AGE = `(?<age>\\d\\d|${SPELLED_BELOW_HUNDRED})`;
 const YEARS_OLD = '[ -]?(?:(?:years?|yrs?)[ -]old|y/?o)\\b';
 
 const LIVE_IN = anyOf(

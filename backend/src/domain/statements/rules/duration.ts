@@ -1,5 +1,5 @@
 import { anyOf } from '../../money/anyOf.ts';
-import { parseNumber, SPELLED_NUMBER } from '../../money/numbers.ts';
+import { parseNumber, SPELLED_BELOW_HUNDRED } from '../../money/numbers.ts';
 import type { Groups } from './statementRule.ts';
 
 const MONTHS_PER_UNIT: Record<string, number> = { y: 12, m: 1, w: 12 / 52 };
@@ -10,7 +10,12 @@ const INFORMAL_COUNTS: Record<string, number> = {
   'a few': 3,
 };
 
-const COUNT = anyOf('\\d{1,3}(?:\\.\\d)?', SPELLED_NUMBER, ...Object.keys(INFORMAL_COUNTS), 'a');
+const COUNT = anyOf(
+  '\\d{1,3}(?:\\.\\d)?',
+  SPELLED_BELOW_HUNDRED,
+  ...Object.keys(INFORMAL_COUNTS),
+  'a',
+);
 const APPROXIMATION = '(?:(?:about|around|almost|nearly|over|like|the (?:last|past)) )?';
 
 /** "15 years", "about six months", "1-2 years" (read as its upper bound), "a year and a half". */

@@ -7,18 +7,17 @@ import { createRule, ITEM, type StatementRule } from './statementRule.ts';
 const CREDENTIALS: [EducationLevel, string][] = [
   ['doctorate', 'ph\\.?d|doctorate|doctoral|jd|md|(?:law|medical)(?= degree)'],
   ['master', "master'?s?|m\\.?b\\.?a|m\\.?[sa]|msc|msn|msw|mfa|mph|graduate(?= degree)"],
-  [
-    'bachelor',
-    "bachelor'?s?|b\\.?[sa]|bsc|bsn|bfa|bba|(?:college|university|undergrad(?:uate)?|(?:4|four)[- ]year)(?= degree)",
-  ],
+  ['bachelor', "bachelor'?s?|b\\.?[sa]|bsc|bsn|bfa|bba"],
+  ['bachelor', '(?:college|university|undergrad(?:uate)?|(?:4|four)[- ]year)(?= degree)'],
   ['associate', "associate'?s?|aas?|(?:2|two)[- ]year(?= degree)"],
   ['certificate', '(?:\\w+ )?certificate'],
   ['high_school', 'ged|(?:high school|hs) (?:diploma|education|degree)'],
 ];
 const CREDENTIAL = `${anyOf(...CREDENTIALS.map(([, source]) => source))}\\.?`;
 
+const HOLD = '(?:have|has|with|hold|graduated with|(?:have )?(?:got|earned|finished|completed))';
 const HAVE_A = anyOf(
-  '(?:only )?(?:have |has |with |hold |graduated with |(?:have )?(?:got|earned|finished|completed) )(?:only )?(?:an? |my )?',
+  `(?:only )?${HOLD} (?:only )?(?:an? |my )?`,
   "(?=bachelor|master'?s|associate'?s|high school|ged)", // a fragment
 );
 const DETAILS = '(?: (?:in|of|from|last|this|with) .*)?';

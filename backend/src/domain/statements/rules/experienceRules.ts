@@ -9,17 +9,19 @@ const PREPOSITION =
   '(?:at|in|on|of|for|from|with|to|since|until|before|by|as|an?|the|my|last|this)';
 const NOUN_PHRASE_WORD = `(?!${PREPOSITION}\\b(?!-))[a-z][\\w'/-]{0,18}`;
 const NOUN_PHRASE = `${NOUN_PHRASE_WORD}(?: ${NOUN_PHRASE_WORD}){0,4}?`;
-const AGE_OR_STATUS =
-  '(?:\\d\\d[ -]?(?:(?:years?|yrs?)[ -]old|y/?o) )?(?:(?:laid[- ]off|unemployed|burn(?:ed|t)[- ]out|(?:full|part)[- ]time) )?';
+const AGE = '(?:\\d\\d[ -]?(?:(?:years?|yrs?)[ -]old|y/?o) )?';
+const STATUS = '(?:(?:laid[- ]off|unemployed|burn(?:ed|t)[- ]out|(?:full|part)[- ]time) )?';
 const FORMER = '(?:former |retired |ex[- ])';
-const TITLE = `${AGE_OR_STATUS}(?!${FORMER})(?<title>${NOUN_PHRASE})`;
+const DEPARTMENT = `(?<department> of (?!\\w+ (?:year|month))${NOUN_PHRASE})?`;
+const TITLE = `${AGE}${STATUS}(?!${FORMER})(?<title>${NOUN_PHRASE})${DEPARTMENT}`;
 const FIELD = `(?<field>${NOUN_PHRASE})`;
 
 const DETAILS = `(?: (?:${PREPOSITION}|looking|trying|thinking|wanting|hoping|living|based)\\b.*)?`;
 const WORKPLACE = '(?: (?:at|in|for|with) [^,]{1,40}?)?';
 /** What can follow a title: "at a hospital for 6 years", ", 15 years", "in Ohio". */
 const TENURE = `(?:${WORKPLACE}(?: for| of| with|,) ${DURATION}(?! old| to | for ).*|${DETAILS})`;
-const TIME_SPENT = `(?:have |has |with |(?:have )?(?:spent|worked) )?${DURATION}'?(?: of)?(?: experience| exp)?(?: working)?`;
+const SPENT = '(?:have |has |with |(?:have )?(?:spent|worked) )?';
+const TIME_SPENT = `${SPENT}${DURATION}'?(?: of)?(?: experience| exp)?(?: working)?`;
 
 const JOB_LOSS = anyOf('laid[- ]off|let go|fired|made redundant|lost my job');
 const LOST_JOB = `(?:was |got |have been |am being )?${JOB_LOSS}`;
@@ -28,10 +30,15 @@ const OWN_JOB_LOSS_PATTERN = new RegExp(
   'i',
 );
 
+/** Begins a fragment such as "Retail manager, 15 years". */
+const NO_VERB = '(?!(?:am|was|have|been|worked|work|used|want|can|would) )';
+const WORK_NOW = '(?:works?|(?:am |(?:have )?been )?working|have worked|am employed|have a job)';
+const LEFT_JOB = `${anyOf(LOST_JOB, '(?:quit|left) my job')}(?: [a-z]+){0,4}?`;
+
 export const EXPERIENCE_RULES = [
   createRule(`(?:am|(?:have )?been) an? ${TITLE}${TENURE}`, requireJobTitle(describeCurrentJob)),
   createRule(
-    `(?!(?:am|was|have|been|worked|work|used|want|can|would) )${TITLE}(?:,| for| of| with) ${DURATION}(?! old| to ).*`,
+    `${NO_VERB}${TITLE}(?:,| for| of| with) ${DURATION}(?! old| to ).*`,
     requireJobTitle(describeCurrentJob),
   ),
   createRule(
@@ -39,12 +46,12 @@ export const EXPERIENCE_RULES = [
     requireJobTitle(describeCurrentJob),
   ),
   createRule(
-    `(?:works?|(?:am |(?:have )?been )?working|have worked|am employed|have a job)(?: (?:full|part)[- ]time)?${WORKPLACE} as (?:an? |the )?${TITLE}${TENURE}`,
+    `${WORK_NOW}(?: (?:full|part)[- ]time)?${WORKPLACE} as (?:an? |the )?${TITLE}${TENURE}`,
     describeCurrentJob,
   ),
   // The latest job stays the current one after it is lost.
   createRule(
-    `${anyOf(LOST_JOB, '(?:quit|left) my job')}(?: [a-z]+){0,4}?(?: after ${DURATION})?(?: working)? as an? ${TITLE}${DETAILS}`,
+    `${LEFT_JOB}(?: after ${DURATION})?(?: working)? as an? ${TITLE}${DETAILS}`,
     describeCurrentJob,
   ),
   createRule(`was an? ${TITLE}${TENURE}`, requireJobTitle(describePastJob)),
@@ -69,6 +76,15 @@ export const EXPERIENCE_RULES = [
       text: `experience ${preposition} ${formatItem(item)}`,
     }),
   ),
+  createRule(`${TIME_SPENT} (?!work )${FIELD} experience`, describeFormerField),
+  createRule(
+    `works? (?:at|for) (?!home|night|myself)(?<employer>(?:an? )?${NOUN_PHRASE})`,
+    (groups) => describeExperience(`works at ${groups.employer}`, groups),
+  ),
+  createRule(
+    `(?:have )?(?<activity>(?:managed|ran|run|led|supervised|owned|taught) [\\w -]{1,40}) for ${DURATION}`,
+    (groups) => describeExperience(formatItem(groups.activity), groups),
+  ),
 ];
 
 function requireJobTitle(read: StatementRule['read']): StatementRule['read'] {
@@ -76,12 +92,12 @@ function requireJobTitle(read: StatementRule['read']): StatementRule['read'] {
 }
 
 function describeCurrentJob(groups: Groups): StatementContent {
-  const title = formatTitle(groups.title);
+  const title = formatTitle(groups);
   return { ...describeExperience(title, groups), attribute: 'currentJobTitle', value: title };
 }
 
 function describeFormerJob(groups: Groups): StatementContent {
-  return describeExperience(`former ${formatTitle(groups.title)}`, groups);
+  return describeExperience(`former ${formatTitle(groups)}`, groups);
 }
 
 /** "I was a baker" names the latest job when `message` also reports a job loss. */
@@ -101,6 +117,8 @@ function describeExperience(note: string, groups: Groups): StatementContent {
 }
 
 /** Lower-cases a title except for its abbreviations: "ICU nurse". */
-function formatTitle(title = ''): string {
-  return title.replace(/\w+/g, (word) => (/^[A-Z]{2,4}$/.test(word) ? word : word.toLowerCase()));
+function formatTitle({ title = '', department = '' }: Groups): string {
+  return (title + department).replace(/\w+/g, (word) =>
+    /^[A-Z]{2,4}$/.test(word) ? word : word.toLowerCase(),
+  );
 }

@@ -15,22 +15,24 @@ const NOT_REQUEST = `(?!${anyOf(
   '(?:find|figure) out|learn (?:more|about)|(?:make|create|build|get) an? (?:\\w+ )?plan',
   '.*\\b(?:advice|suggestions?|ideas|recommendations?|information|info|insights?|your)',
 )}\\b)`;
-const NOT_LONE_VERB = '(?!(?:be|become|get|find|try|make|go|start|take|pursue)$)';
+const NOT_LONE_VERB = '(?!(?:be|become|do|get|find|try|make|go|start|take|pursue)$)';
 /** These wordings are dislikes; see interestRules. */
 const NOT_DISLIKE = '(?!get out of)';
 
+const WORK_ACTIVITY = 'to (?:work(?! in )|be an?|sit|manage|travel|deal with)\\b.*';
 const WORK_QUALITY = anyOf(
   '(?:an? )?(?!an? )(?:[\\w-]+ ){1,3}(?:job|career|role|work)', // "a remote job"
   '(?:an? )?(?:job|career|role|work) (?:in|with|that|helping|outdoors|outside)\\b.*',
   'something (?:creative|stable|remote|hands[- ]on|outdoors|meaningful|flexible|active|less \\w+|more \\w+)',
-  '(?:an? )?(?:more |better |good )?(?:work[- ]life balance|stability|flexibility|job security|flexible hours|career change|promotion)',
+  '(?:an? )?(?:more |better |good )?(?:work[- ]life balance|stability|flexibility|job security)',
+  'flexible hours|an? (?:career change|promotion)',
 );
 
 export const GOAL_RULES = [
   createRule(`${WANT_TO} ${NOT_REQUEST}${NOT_LONE_VERB}${NOT_DISLIKE}${ITEM}`, ({ item }) =>
     describeGoal('wants to', item),
   ),
-  createRule(`${WANT_TO} ${NOT_REQUEST}(?<goal>(?:do|have) .+)${COMPLETE_END}`, ({ goal }) =>
+  createRule(`${WANT_TO} ${NOT_REQUEST}(?<goal>have .+)${COMPLETE_END}`, ({ goal }) =>
     describeGoal('wants to', goal),
   ),
   createRule(
@@ -39,7 +41,7 @@ export const GOAL_RULES = [
   ),
   createRule(`dream (?:of|about) ${ITEM}`, ({ item }) => describeGoal('dreams of', item)),
   createRule(
-    `(?:do not|never) want (?<goal>to (?:work(?! in )|be an?|sit|manage|travel|deal with)\\b.*|(?!to )${WORK_QUALITY})${COMPLETE_END}`,
+    `(?:do not|never) want (?<goal>${WORK_ACTIVITY}|(?!to )${WORK_QUALITY})${COMPLETE_END}`,
     ({ goal }) => ({ ...describeGoal('does not want', goal), isDislike: true }),
   ),
 ];

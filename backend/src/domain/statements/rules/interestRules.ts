@@ -15,9 +15,9 @@ const INTERESTED_IN =
   );
 
 function createInterestRule(verb: string, noteVerb: string, isDislike: boolean): StatementRule {
-  return createRule(`(?:${verb}) ${ITEM}`, ({ item }) => ({
+  return createRule(`(?:${verb}) (?<particle>to )?(?!to )${ITEM}`, ({ particle = '', item }) => ({
     category: 'interests',
-    text: `${noteVerb} ${formatItem(item)}`,
+    text: `${noteVerb} ${particle}${formatItem(item)}`,
     isDislike,
   }));
 }
@@ -36,8 +36,11 @@ const LIKES = {
 };
 const DISLIKES = {
   hates: 'hates?|have hated|despise|detest|loathe|can not stand',
-  dislikes:
-    'dislikes?|(?:do not|no longer) (?:like|enjoy|love)|(?:have )?never (?:liked|enjoyed)|(?:am )?(?:so )?(?:tired|sick) of',
+  dislikes: anyOf(
+    'dislikes?|(?:do not|no longer) (?:like|enjoy|love)',
+    '(?:have )?never (?:liked|enjoyed)',
+    '(?:am )?(?:so )?(?:tired|sick) of',
+  ),
   'not interested in': anyOf(
     `(?:am )?(?:not|no longer) ${INTERESTED_IN}`,
     '(?:have )?no interest in',

@@ -22,10 +22,16 @@ const AT_LEAST = anyOf(
 const QUALIFIER = `(?:${anyOf(AT_LEAST, 'about|around|between')} )?`;
 const SALARY_NOUN = '(?:salary|pay|income|wage)';
 const EARN = anyOf('make|making|earn|earning|pays?(?: me)?|paying|paid', `${SALARY_NOUN}(?: of)?`);
+const MINIMUM = `(?:${SALARY_NOUN} )?(?:min|minimum|floor)(?: ${SALARY_NOUN})?`;
 /** The rest of the predicate, which must begin with the amount. */
 const AMOUNT = '(?<amount>.+)';
-const COST_PATTERN =
-  /^(?: (?:for|in|of))? (?:tuition|school|college|rent|loans?|debt|savings|saved|more)\b|^ (?:for an?|to (?:pay for|buy|start an?)) /i;
+const COST_PATTERN = new RegExp(
+  `^ ${anyOf(
+    '(?:for |in |of )?(?:tuition|school|college|rent|loans?|debt|savings|saved|more)',
+    'for an?|to (?:pay for|buy|start an?)',
+  )}\\b`,
+  'i',
+);
 
 const SALARY_FLOORS = [
   `${REQUIRE}(?: for)? ${QUALIFIER}${AMOUNT}`,
@@ -33,8 +39,8 @@ const SALARY_FLOORS = [
   `(?:${SEARCH} |pays? |paying |${SALARY_NOUN} )?${AT_LEAST} ${AMOUNT}`,
   `(?:can|will|would|do) not .{0,40}?(?:less than|below|under|lower than) ${AMOUNT}`,
   `nothing (?:less than|below|under) ${AMOUNT}`,
-  `(?:my |have an? )?(?:min(?:imum)?(?: ${SALARY_NOUN})?|(?:${SALARY_NOUN} )?floor)(?: is| of)? ${QUALIFIER}${AMOUNT}`,
-  `(?:have |with )?(?:an? )?(?<amount>.{2,30}?)(?:\\+| (?:${SALARY_NOUN} )?(?:min|minimum|floor|or more|at least)\\b).*`,
+  `(?:my |have an? )?${MINIMUM}(?: is| of)? ${QUALIFIER}${AMOUNT}`,
+  `(?:have |with )?(?:an? )?(?<amount>.{2,30}?)(?:\\+| (?:${MINIMUM}|or more|at least)\\b).*`,
 ];
 
 const TRAIN = '(?:(?:re)?train|study|learn|(?:go|be)(?: back)? (?:to|in) (?:school|college))';
@@ -42,10 +48,13 @@ const TRAINING = '(?:(?:re)?training|study(?:ing)?|school(?:ing)?|college|educat
 const CAN = '(?:can|could|(?:am |would be )?(?:willing|able|happy|ready) to)(?! not)';
 const AT_MOST = '(?:up to|at most|no more than|less than|under|within|max(?:imum)?(?: of)?|only)';
 const REFUSE = '(?:can not|will not|do not want)';
-const FOR_TRAINING = `(?: or less| max| at most)? (?:to ${TRAIN}|(?:(?:of|for|on|in|to) )?(?:more )?${TRAINING})\\b.*`;
+const FOR_TRAINING = `(?: or less| max| at most)? ${anyOf(
+  `to ${TRAIN}`,
+  `(?:(?:of|for|on|in|to) )?(?:more )?${TRAINING}`,
+)}\\b.*`;
 
 const TRAINING_LIMITS = [
-  `${CAN}(?: only| afford to)? ${TRAIN}(?: full[- ]time| part[- ]time)?(?: for)?(?: ${AT_MOST})? ${DURATION}.*`,
+  `${CAN}(?: only| afford to)? ${TRAIN}(?: \\w+[- ]time)?(?: for)?(?: in| ${AT_MOST})? ${DURATION}.*`,
   `${CAN}(?: only)? (?:spend|give|commit|afford|do|take|put in)(?: ${AT_MOST})? ${DURATION}${FOR_TRAINING}`,
   `(?:only )?(?:have |with )?(?:${AT_MOST} )?${DURATION}(?: max| at most)? (?:to ${TRAIN}|for ${TRAINING})\\b.*`,
   `${DURATION}(?: of)? ${TRAINING} (?:max|maximum|at most|tops|or less)`,

@@ -16,13 +16,14 @@ export function createRule(source: string, read: StatementRule['read']): Stateme
 /** Words that begin a reference, a request or a new clause, and so cannot begin a list item. */
 const NON_ITEM_OPENER = anyOf(
   "it'?s?|that'?s?|this|these|those|them|you|your|him|her|me|my|our|we|there|here|one|both|neither",
-  'all|any|anything|some|something|nothing|everything|none|more|much|no|not|never|maybe|though|etc|lol|idk',
+  'all|any|anything|some|something|nothing|everything|none|more|much|no|not|never|maybe|too|though|etc|lol|idk',
   'what|which|how|why|when|where|who|if|since|as|for|with|in|at|on|about|from|than|like',
-  'am|was|have|had|got|do|did|can|could|would|should|will|want|need|feel|think|looking|wondering',
+  'am|was|have|had|got|do(?:$| not| you| it| that| this| so)|did',
+  'can|could|would|should|will|want|need|feel|think|looking|wondering',
   'suggest|recommend|list|compare|(?:help|show|give|tell|find|let) me|help$|please|pls|thanks?',
   '(?:the |an? )?(?:\\w+ )?(?:ideas?|options?|suggestions?|advice|answer|plan|ones?|sound of)',
-  '(?:to )?(?:ask|say|admit|bother|know|knowing|hearing)|learning more',
-  '(?:doing|to(?: do)?)(?:$| it| that| this| so)',
+  'ask|say|admit|bother|know|knowing|hearing|learning more',
+  'doing(?:$| it| that| this| so)',
 );
 const FINITE_VERB = "(?:is|are|was|were|isn'?t|has|does|sucks|seems|sounds|pays|makes)";
 const ITEM_WORD = `(?!${FINITE_VERB}\\b)\\S+`;
@@ -34,9 +35,14 @@ export const COMPLETE_END = `(?<!\\b${anyOf(
 )})`;
 
 /** The object of a verb, up to the end of the predicate. */
-export const ITEM = `(?!${NON_ITEM_OPENER}(?![\\w-]))(?<item>${ITEM_WORD}(?: ${ITEM_WORD}){0,11}?)${COMPLETE_END}${TRAILING_CLAUSE}`;
+export const ITEM =
+  `(?!${NON_ITEM_OPENER}(?![\\w-]))` +
+  `(?<item>${ITEM_WORD}(?: ${ITEM_WORD}){0,11}?)${COMPLETE_END}${TRAILING_CLAUSE}`;
 
-export const DEGREE_ADVERB = `(?:${anyOf('very|pretty|quite|super|fairly|rather|so|too|that|extremely|naturally|highly|somewhat', 'a bit(?: of)?|a little|more(?: of)?')} )?`;
+export const DEGREE_ADVERB = `(?:${anyOf(
+  'very|pretty|quite|super|fairly|rather|so|too|that|extremely|naturally|highly|somewhat',
+  'a bit(?: of)?|a little|more(?: of)?',
+)} )?`;
 
 const MAX_ABBREVIATION_LENGTH = 4;
 

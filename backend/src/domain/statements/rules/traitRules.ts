@@ -22,6 +22,9 @@ const LANGUAGE = anyOf(
 );
 const PREPOSITION = '(?<preposition>at|with|in)';
 
+const SKILLED = `${DEGREE_ADVERB}(?:good|great|excellent|skilled|decent|strong|proficient|handy)`;
+const UNSKILLED = anyOf(`(?:not|no) ${SKILLED}`, `${DEGREE_ADVERB}(?:bad|terrible|awful)`, 'suck');
+
 export const PERSONALITY_RULES = [
   createRule(`(?:am |is |tend to be )?${DEGREE_ADVERB}(?<trait>${TRAIT_ADJECTIVE})`, describeTrait),
   createRule(
@@ -36,12 +39,11 @@ export const PERSONALITY_RULES = [
 ];
 
 export const SKILL_RULES = [
-  createRule(
-    `(?:am |is |have been )?${DEGREE_ADVERB}(?:good|great|excellent|skilled|decent|strong|proficient|handy) ${PREPOSITION} ${ITEM}`,
-    ({ preposition, item }) => describeSkill(`good ${preposition}`, item),
+  createRule(`(?:am |is |have been )?${SKILLED} ${PREPOSITION} ${ITEM}`, ({ preposition, item }) =>
+    describeSkill(`good ${preposition}`, item),
   ),
   createRule(
-    `(?:am )?(?:(?:not|no) ${DEGREE_ADVERB}(?:good|great)|${DEGREE_ADVERB}(?:bad|terrible|awful)|suck) ${PREPOSITION} ${ITEM}`,
+    `(?:am )?${UNSKILLED} ${PREPOSITION} ${ITEM}`,
     // A weakness lowers the careers that need the skill, as a dislike does.
     ({ preposition, item }) => ({
       ...describeSkill(`not good ${preposition}`, item),

@@ -43,22 +43,26 @@ const INTENSIFIER_PATTERN = new RegExp(
   'g',
 );
 
-/** Splits `text` at punctuation into clauses of lower-case, standard words with single spaces. */
-export function splitClauses(text: string): string[] {
+/**
+ * Returns `text` in lower-case standard words with single spaces. Each clause is one line, and a
+ * blank line separates sentences.
+ */
+export function normalizeMessage(text: string): string {
   const plainText = text
     .replace(/['’‘ʼ`´]/g, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(/[\p{M}\p{Cf}]/gu, '')
-    .replace(/(?:,|\.{2,3})\s*(?=but\b)/g, ' ')
-    .replace(/[,;:!?()\n—–]| - /g, '.')
-    .replace(/[^a-z\d.]+/g, ' ');
-  return SPELLING_PATTERNS.reduce(
+    .replace(/[;!?\n]/g, '.')
+    .replace(/[:()—–]| - /g, ',')
+    .replace(/[^a-z\d.,]+/g, ' ');
+  const standardText = SPELLING_PATTERNS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     plainText,
-  )
+  );
+  return standardText
     .replace(INTENSIFIER_PATTERN, '')
-    .split('.')
-    .map((clause) => clause.trim())
-    .filter(Boolean);
+    .replace(/\b(to|kill)[ .]+(die|myself)\b/g, '$1 $2') // a pause: "I want to… die"
+    .replace(/ ?[.,][ .,]*/g, (punctuation) => (punctuation.includes('.') ? '\n\n' : '\n'))
+    .trim();
 }
