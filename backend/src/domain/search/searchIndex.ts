@@ -1,32 +1,56 @@
 import MiniSearch from 'minisearch';
 import type { CareerRecord } from '../../schemas/catalog.ts';
-import { listCareerPhrases, PHRASE_SOURCES, type PhraseSource } from './careerPhrases.ts';
+import { listCareerPhrases } from './careerPhrases.ts';
+import { indexPhrasesByKey, indexPhrasesByKeyword, type Phrase } from './phraseIndex.ts';
 import { extractKeywords, getPhraseKey } from './words.ts';
+
+const DESCRIPTION_BOOST = 0.3;
+/** High, because a word that recurs in many of a career's titles is strong evidence. */
+const BM25_SATURATION = 6;
+const BM25_LENGTH_NORMALIZATION = 0.4;
+const BM25_LOWER_BOUND = 0.2;
+
+interface CareerDocument {
+  /** The index of the career in SearchIndex.careers. */
+  id: number;
+  phrases: string;
+  description: string;
+}
 
 export interface SearchIndex {
   careers: CareerRecord[];
-  phrasesByKey: Map<string, { career: CareerRecord; source: PhraseSource }[]>;
-  fullText: MiniSearch;
+  /** One document per career. Finds a word's completions and typos, and scores it with BM25. */
+  documents: MiniSearch<CareerDocument>;
+  phrasesByKey: Map<string, Phrase>;
+  phrasesByKeyword: Map<string, Phrase[]>;
+}
+
+function buildDocument(career: CareerRecord, id: number): CareerDocument {
+  return {
+    id,
+    phrases: Object.values(listCareerPhrases(career)).flat().join(' '),
+    description: [career.summary, ...career.responsibilities, ...career.dailyTasks].join(' '),
+  };
 }
 
 export function createSearchIndex(careers: CareerRecord[]): SearchIndex {
-  const phrasesByKey: SearchIndex['phrasesByKey'] = new Map();
-  const fullText = new MiniSearch({ fields: ['title', 'phrases'], tokenize: extractKeywords });
-  for (const [id, career] of careers.entries()) {
-    const phrases = listCareerPhrases(career);
-    fullText.add({ id, title: career.title, phrases: Object.values(phrases).flat().join(' ') });
-    for (const source of PHRASE_SOURCES.slice(0, 4)) {
-      for (const key of phrases[source].map(getPhraseKey)) {
-        phrasesByKey.set(key, [...(phrasesByKey.get(key) ?? []), { career, source }]);
-      }
-    }
-  }
-  for (const entries of phrasesByKey.values()) {
-    entries.sort(
-      (first, second) =>
-        PHRASE_SOURCES.indexOf(first.source) - PHRASE_SOURCES.indexOf(second.source) ||
-        second.career.figures.employmentCount - first.career.figures.employmentCount,
-    );
-  }
-  return { careers, phrasesByKey, fullText };
+  const documents = new MiniSearch<CareerDocument>({
+    fields: ['phrases', 'description'],
+    tokenize: extractKeywords,
+    searchOptions: {
+      // Every search is for one keyword that is already normalized.
+      tokenize: (keyword) => [keyword],
+      boost: { description: DESCRIPTION_BOOST },
+      weights: { prefix: 1, fuzzy: 1 },
+      bm25: { k: BM25_SATURATION, b: BM25_LENGTH_NORMALIZATION, d: BM25_LOWER_BOUND },
+    },
+  });
+  documents.addAll(careers.map(buildDocument));
+  const phrasesByKey = indexPhrasesByKey(careers);
+  const phrasesByKeyword = indexPhrasesByKeyword(phrasesByKey.values());
+  return { careers, documents, phrasesByKey, phrasesByKeyword };
+}
+
+export function findPhrase(index: SearchIndex, text: string): Phrase | undefined {
+  return index.phrasesByKey.get(getPhraseKey(text));
 }

@@ -28,12 +28,15 @@ const STANDARD_SPELLINGS = new Map(
     supt: 'superintendent',
     supv: 'supervisor',
     svc: 'service',
+    working: 'work',
   }),
 );
 
 const PLURAL_ENDING_PATTERN = /..(?:s|men)$/;
-const SUFFIX_PATTERN = /(?:ing|ment|ion|ist|ian|ical|ic|ant|ance|ive|er|or|y|e)$/;
+const SUFFIX_PATTERN = /(?:ing|ment|ion|ist|ian|ical|ic|ant|ance|ive|ure|er|or|y|e)$/;
 const MIN_ROOT_LENGTH = 4;
+const QUALIFIER_PATTERN =
+  /\b(?:senior|junior|sr|jr|i{1,3}|iv|\d|(?:part|full) time|entry level|dept|department|work|working|jobs?|careers)\b/g;
 
 /** Returns the singular, standard spelling of a lower-case word. */
 export function normalizeWord(word: string): string {
@@ -48,6 +51,11 @@ export function isKeyword(word: string): boolean {
 
 export function extractKeywords(text: string): string[] {
   return splitWords(text).filter(isKeyword).map(normalizeWord);
+}
+
+/** Removes words that tell no careers apart: "Sr. welder II" and "welder jobs" give "welder". */
+export function removeQualifiers(text: string): string {
+  return splitWords(text).join(' ').replace(QUALIFIER_PATTERN, '').trim() || text;
 }
 
 /** The key has no spaces, so "hair dresser", "hair-dresser" and "Hairdressers" share one. */
