@@ -16,7 +16,7 @@ export interface SupportedSalaries {
   userTexts: string[];
 }
 
-/** Rounding may change a figure by this fraction: "$100,000" for 97,550, but not for 94,000. */
+/** The largest relative error of an approximate salary: "nearly $100,000" for 97,550. */
 const MAX_ROUNDING_RATIO = 0.03;
 /** Rounding to the nearest of these units is allowed for small figures too: "$4K" for 4,400. */
 const ROUNDING_UNITS: Record<Period, number> = {
@@ -74,10 +74,15 @@ function convertPeriod(value: number, sourcePeriod: Period, targetPeriod: Period
   return (value * PERIODS_PER_YEAR[sourcePeriod]) / PERIODS_PER_YEAR[targetPeriod];
 }
 
-function isRoundedFrom({ value, period }: Salary, expected: number): boolean {
+function isRoundedFrom({ value, period, isApproximate }: Salary, expected: number): boolean {
   const error = Math.abs(value - expected);
   const maxError = Math.max(expected * MAX_ROUNDING_RATIO, ROUNDING_UNITS[period] / 2);
-  return error < getPrecision(value) && error <= maxError;
+  // Without a hedge, "$100,000" claims to be right to the thousand.
+  const precision = Math.min(
+    getPrecision(value),
+    isApproximate ? Infinity : ROUNDING_UNITS[period],
+  );
+  return error < precision && error <= maxError;
 }
 
 /** Returns the unit of the last non-zero digit: 1,000 for 98,000 and 0.1 for 46.90. */

@@ -19,6 +19,7 @@ export const UNCHANGED_TEXTS = [
   // Supplied figures, rounded or converted
   'The median is $97,550.',
   'Nurses earn about $98K, or nearly $100,000.',
+  'The range is ~$100–135K.',
   'They make over $97,000 a year.',
   'That is $47 an hour ($46.90/hr), about $8,100 a month or $1,876 weekly.',
   'Monthly pay is about $8,100.',
@@ -76,6 +77,7 @@ export const REDACTED_TEXTS: [text: string, expected: string][] = [
     // Near a supplied figure, but not a rounding of it
     '$97,560',
     '$99K',
+    '$100,000',
     '$95,000',
     '$90,000',
     '$150,000',

@@ -10,6 +10,8 @@ import { COST_NOUN, FOLLOWING_CUES, PRECEDING_CUES } from './salaryCues.ts';
 /** A money amount that states a salary. `period` is inferred when none is written. */
 export interface Salary extends MoneyAmount {
   period: Period;
+  /** True for "nearly $100,000". */
+  isApproximate: boolean;
 }
 
 /** Characters on each side of an amount that can affect its classification. */
@@ -47,7 +49,13 @@ export function findSalaries(text: string, precedingText = ''): Salary[] {
       const before = readWordsBefore(fullText, precedingText.length + amount.phraseStart);
       const after = readWordsAfter(text, amount.phraseEnd);
       return isSalary(amount, before, after)
-        ? [{ ...amount, period: inferPeriod(amount, before) }]
+        ? [
+            {
+              ...amount,
+              period: inferPeriod(amount, before),
+              isApproximate: PRECEDING_CUES.hedge.test(before),
+            },
+          ]
         : [];
     });
 }
@@ -106,6 +114,7 @@ function readWordsBefore(text: string, index: number): string {
 function normalizeWords(text: string): string {
   return text
     .toLowerCase()
+    .replace(/[~≈]/g, ' about ')
     .replace(/['’,.]/g, '')
     .replace(/[^a-z\d]+/g, ' ')
     .trim();

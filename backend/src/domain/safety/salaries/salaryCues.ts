@@ -9,10 +9,11 @@ const FUNCTION_WORD = anyOf(
 );
 /** An optional word that describes the noun after it: "exam" in "$200 exam fee". */
 const MODIFIER = `(?:(?!${FUNCTION_WORD} )\\w+ )?`;
-const APPROXIMATION = anyOf(
-  'about|around|roughly|nearly|almost|approximately|over|under|up to|close to|at least|more than',
-  'between|from|only|just|well',
+const HEDGE = anyOf(
+  'about|around|roughly|near|nearly|almost|approx(?:imately)?|approach(?:es|ing)?|close to',
+  'over|under|above|below|(?:more|less) than',
 );
+const QUALIFIER = anyOf(HEDGE, 'up to|at least|between|from|only|just|well');
 
 const EARN = anyOf(
   'earn(?:s|ed|ing|ers?)?|mak(?:e|es|ing)|made',
@@ -48,7 +49,9 @@ const NOT_DEDUCTED = '(?<!(?:after|before|minus|despite)(?: \\w+){0,2} )';
 
 /** Matched against the words before an amount. */
 export const PRECEDING_CUES = {
-  earnVerb: new RegExp(`\\b${EARN}(?: ${APPROXIMATION}){0,2}$`),
+  /** Marks a figure as rounded: "roughly", "just under". */
+  hedge: new RegExp(`\\b${HEDGE}(?: [a-z]+){0,2}$`),
+  earnVerb: new RegExp(`\\b${EARN}(?: ${QUALIFIER}){0,2}$`),
   salary: new RegExp(
     `\\b${anyOf(
       SALARY_NOUN,
@@ -61,7 +64,7 @@ export const PRECEDING_CUES = {
   ),
   /** "tuition of about", but not "pay after tuition is". */
   adjacentCost: new RegExp(
-    `${NOT_DEDUCTED}\\b${anyOf(COST_TERM, 'exam')}(?: is| are| of)?(?: ${APPROXIMATION})?$`,
+    `${NOT_DEDUCTED}\\b${anyOf(COST_TERM, 'exam')}(?: is| are| of)?(?: ${QUALIFIER})?$`,
   ),
   /** "The bootcamp is", but not "with a degree it is". */
   purchase: new RegExp(
