@@ -3,16 +3,16 @@ import { getGrowthOutlook } from '../careers/growth.ts';
 import { getAnnualMedian } from '../careers/salary.ts';
 import { scaleBetween } from './scores.ts';
 
-const OPENINGS_WEIGHT = 0.45;
+const OPENINGS_WEIGHT = 0.5;
 const SALARY_WEIGHT = 0.4;
-const GROWTH_WEIGHT = 0.15;
+const GROWTH_WEIGHT = 0.1;
 
-const FEW_OPENINGS = 300;
+const FEW_OPENINGS = 500;
 const MANY_OPENINGS = 80_000;
 const LOW_SALARY = 32_000;
-const HIGH_SALARY = 75_000;
-const LOW_GROWTH_PERCENT = -8;
-const HIGH_GROWTH_PERCENT = 12;
+const HIGH_SALARY = 85_000;
+const LOW_GROWTH_PERCENT = -7;
+const HIGH_GROWTH_PERCENT = 7;
 const MIN_NOTABLE_OPENINGS = 20_000;
 
 /** The assumed share of a BLS row's openings that belongs to one of its O*NET specialties. */
@@ -24,14 +24,21 @@ function estimateOpenings({ id, isBundled, figures }: CareerRecord): number {
   return figures.annualOpenings * (isBundled ? BUNDLED_SPECIALTY_SHARE : IMPORTED_SPECIALTY_SHARE);
 }
 
+function scaleLogarithmically(value: number, zeroAt: number, oneAt: number): number {
+  return scaleBetween(Math.log(value), Math.log(zeroAt), Math.log(oneAt));
+}
+
+export function scoreGrowth(career: CareerRecord): number {
+  return scaleBetween(career.figures.growthPercent, LOW_GROWTH_PERCENT, HIGH_GROWTH_PERCENT);
+}
+
 /** How good a prospect the career is for anybody, from 0 to 1. */
 export function scoreMarket(career: CareerRecord): number {
-  const logOpenings = Math.log(estimateOpenings(career));
   return (
-    OPENINGS_WEIGHT * scaleBetween(logOpenings, Math.log(FEW_OPENINGS), Math.log(MANY_OPENINGS)) +
-    SALARY_WEIGHT * scaleBetween(getAnnualMedian(career, null) ?? 0, LOW_SALARY, HIGH_SALARY) +
-    GROWTH_WEIGHT *
-      scaleBetween(career.figures.growthPercent, LOW_GROWTH_PERCENT, HIGH_GROWTH_PERCENT)
+    OPENINGS_WEIGHT * scaleLogarithmically(estimateOpenings(career), FEW_OPENINGS, MANY_OPENINGS) +
+    SALARY_WEIGHT *
+      scaleLogarithmically(getAnnualMedian(career, null) ?? 0, LOW_SALARY, HIGH_SALARY) +
+    GROWTH_WEIGHT * scoreGrowth(career)
   );
 }
 

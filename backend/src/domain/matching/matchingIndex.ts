@@ -2,7 +2,7 @@ import type { CareerRecord } from '../../schemas/catalog.ts';
 import type { SearchIndex } from '../search/searchIndex.ts';
 import { getProgram, isPhysician, isSupervisory, type Program } from './entryRequirements.ts';
 import { createPostingIndex, listRatedFeatures, type PostingIndex } from './features.ts';
-import { createInterestVector } from './interestVector.ts';
+import { computeInterestBaseline, createInterestVector } from './interestVector.ts';
 import { scoreMarket } from './market.ts';
 import { createVocabulary, type Vocabulary } from './vocabulary.ts';
 
@@ -36,12 +36,13 @@ export function createMatchingIndex(
   // Ties in a ranking go to the earlier entry, so the order must not depend on the caller.
   const sortedCareers = careers.toSorted((first, second) => (first.id < second.id ? -1 : 1));
   const indexesById = new Map(sortedCareers.map(({ id }, careerIndex) => [id, careerIndex]));
+  const interestBaseline = computeInterestBaseline(sortedCareers);
   const entries = sortedCareers.map((career, careerIndex): CareerEntry => ({
     career,
     careerIndex,
     relatedIndexes: career.figures.relatedCareerIds.flatMap((id) => indexesById.get(id) ?? []),
     previousRoleIndexes: [],
-    interestVector: createInterestVector(career.figures.interestScores),
+    interestVector: createInterestVector(career.figures.interestScores, interestBaseline),
     marketScore: scoreMarket(career),
     program: getProgram(career),
     isPhysician: isPhysician(career),

@@ -1,24 +1,28 @@
 import { getAnnualMedian } from '../careers/salary.ts';
 import { scoreReadiness } from './factors/education.ts';
 import { combineFactors, scoreFactors } from './factorScores.ts';
+import { scoreGrowth } from './market.ts';
 import type { CareerEntry } from './matchingIndex.ts';
 import { lacksRequiredExperience } from './requiredExperience.ts';
-import { scaleBetween } from './scores.ts';
+import { NEUTRAL_SCORE, scaleBetween } from './scores.ts';
 import { EDUCATION_MONTHS, type Training } from './training.ts';
 import type { UserProfile } from './userProfile.ts';
 
-const MARKET_WEIGHT = 0.25;
-const NAMED_CAREER_BONUS = 0.25;
+const MARKET_WEIGHT = 0.35;
+const UNPERSONALIZED_GROWTH_WEIGHT = 0.2;
+const NAMED_CAREER_BONUS = 0.35;
 /** Fills a list with relatives of the matching careers once those run out. */
 const NEARBY_INTEREST_BONUS = 0.2;
 /** Bundled careers are the better known ones and have the fuller profiles. */
 const BUNDLED_BONUS = 0.04;
-const STEP_DOWN_PENALTY = 0.2;
-const MISSING_EXPERIENCE_PENALTY = 0.08;
-const TRAINING_PENALTY = 0.04;
+const STEP_DOWN_PENALTY = 0.18;
+const MISSING_EXPERIENCE_PENALTY = 0.06;
+const TRAINING_PENALTY = 0.02;
 /** Going back to school costs more for somebody who has a job to give up. */
 const RETRAINING_PENALTY = 0.14;
 
+/** At this fit the market counts for nothing: good prospects do not make a career relevant. */
+const UNRELATED_FIT = 0.15;
 /** The ratio to the current job's median at which a salary cut counts in full. */
 const MIN_SALARY_RATIO = 0.6;
 
@@ -62,9 +66,11 @@ export function computeRankScore(
   training: Training,
 ): number {
   const trainingPenalty = profile.currentCareer ? RETRAINING_PENALTY : TRAINING_PENALTY;
+  const fit = combineFactors(scoreFactors(profile, entry, training));
   return (
-    combineFactors(scoreFactors(profile, entry, training)) +
-    MARKET_WEIGHT * entry.marketScore +
+    fit +
+    MARKET_WEIGHT * entry.marketScore * scaleBetween(fit, UNRELATED_FIT, NEUTRAL_SCORE) +
+    (profile.isPersonalized ? 0 : UNPERSONALIZED_GROWTH_WEIGHT * scoreGrowth(entry.career)) +
     NEARBY_INTEREST_BONUS * getNearbyInterest(profile, entry) +
     (profile.namedEntries.includes(entry) ? NAMED_CAREER_BONUS : 0) +
     (entry.career.isBundled ? BUNDLED_BONUS : 0) -

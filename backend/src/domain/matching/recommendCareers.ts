@@ -43,20 +43,6 @@ function findBlockingLimits(brokenLimitsByCareer: LimitName[][]): LimitName[] {
   );
 }
 
-function hasPersonalFacts({
-  interestVector,
-  interests,
-  traits,
-  jobs,
-  studies,
-  skills,
-}: UserProfile): boolean {
-  return (
-    interestVector !== null ||
-    [interests, traits, jobs, studies, skills].some(({ length }) => length > 0)
-  );
-}
-
 export function recommendCareers(
   index: MatchingIndex,
   profile: UserProfile,
@@ -77,7 +63,7 @@ export function recommendCareers(
       rankScore: computeRankScore(profile, entry, training),
       leadingInterest: profile.interestMatch.leadingTopics[entry.careerIndex] ?? null,
     }));
-  const isPersonalized = hasPersonalFacts(profile);
+  const { isPersonalized } = profile;
   const varietyWeight = isPersonalized ? 1 : UNPERSONALIZED_VARIETY_WEIGHT;
   return {
     recommendations: selectVaried(candidates, limit, varietyWeight).map(({ career }) => ({

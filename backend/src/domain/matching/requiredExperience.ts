@@ -69,6 +69,9 @@ export function isLongTermOption(profile: UserProfile, entry: CareerEntry): bool
   if (isSeniorRole(entry) || isPromotionOnly(entry)) return false;
   if (profile.maxTrainingMonths !== null) return false;
   if (profile.namedEntries.includes(entry)) return true;
+  if (profile.jobs.length > 0) {
+    return !entry.isSupervisory && entry.career.figures.experienceLevel === 'under_five_years';
+  }
   // A first-line supervisor (not coded 11) is a promotion, never a career to aim for from outside.
-  return !entry.isSupervisory || (profile.jobs.length === 0 && entry.career.id.startsWith('11-'));
+  return !entry.isSupervisory || entry.career.id.startsWith('11-');
 }

@@ -15,6 +15,8 @@ export interface UserProfile extends TypedValues, TextFacts {
   currentCareer: CareerRecord | null;
   /** The stated level, else the one that the current job implies, else high school. */
   assumedEducationLevel: EducationLevel;
+  /** False when no interest, trait or experience is known. */
+  isPersonalized: boolean;
   interestVector: number[] | null;
   interestMatch: TopicMatch;
   /** Of `skills` and `studies`. */
@@ -60,14 +62,19 @@ export function buildUserProfile(index: MatchingIndex, facts: FactContent[]): Us
   const titleFacts =
     currentJobTitle && !currentJob ? [createUntypedFactContent('experience', currentJobTitle)] : [];
   const textFacts = readTextFacts(index, [...untypedFacts, ...titleFacts]);
-  const { interests, jobs, skills, studies } = textFacts;
+  const { interests, traits, skills, studies } = textFacts;
+  const jobs = currentJob ? [currentJob, ...textFacts.jobs] : textFacts.jobs;
+  const interestVector = interestScores && createInterestVector(interestScores);
   return {
     ...typedValues,
     ...textFacts,
-    jobs: currentJob ? [currentJob, ...jobs] : jobs,
+    jobs,
     currentCareer,
     assumedEducationLevel: educationLevel ?? assumeEducationLevel(currentCareer),
-    interestVector: interestScores && createInterestVector(interestScores),
+    isPersonalized:
+      interestVector !== null ||
+      [interests, traits, jobs, studies, skills].some(({ length }) => length > 0),
+    interestVector,
     interestMatch: combineTopics(interests, index.entries.length),
     skillMatch: combineTopics([...skills, ...studies], index.entries.length),
     namedEntries: interests.flatMap(({ namedEntry }) => namedEntry ?? []),

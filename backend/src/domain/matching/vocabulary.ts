@@ -109,11 +109,12 @@ export function createVocabulary(careers: CareerRecord[], features: PostingIndex
 
   /** A synonym that careers also list themselves, such as "hiking", favors those careers. */
   function createTopics([phrases, weights]: LexiconEntry): Phrase[] {
-    return createSynonyms([phrases, weights]).map((synonym) =>
-      terms.has(synonym.key)
-        ? { ...synonym, postings: combineFeatures({ [`term:${synonym.text}`]: 1, ...weights }) }
-        : synonym,
-    );
+    return createSynonyms([phrases, weights]).map((synonym) => {
+      const ownPostings = `term:${synonym.text}` in weights ? undefined : terms.get(synonym.key);
+      return ownPostings
+        ? { ...synonym, postings: [...synonym.postings, ...ownPostings] }
+        : synonym;
+    });
   }
 
   const ignoredPhrases = createSynonyms([IGNORED_PHRASES, {}]);

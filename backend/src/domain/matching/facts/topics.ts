@@ -21,9 +21,9 @@ export interface TopicMatch {
 /** The least strength at which a topic is named as evidence for a career. */
 export const MIN_MATCH_STRENGTH = 0.35;
 
-const FIRST_TOPIC_WEIGHT = 0.8;
-const SECOND_TOPIC_WEIGHT = 0.2;
-const THIRD_TOPIC_WEIGHT = 0.07;
+const FIRST_TOPIC_WEIGHT = 0.85;
+const SECOND_TOPIC_WEIGHT = 0.17;
+const THIRD_TOPIC_WEIGHT = 0.05;
 
 export function getStrength(topic: Topic, entry: CareerEntry): number {
   return topic.strengths[entry.careerIndex] ?? 0;
