@@ -1,6 +1,6 @@
 import { stemmer } from 'stemmer';
 
-const WORD_PATTERN = /\b[cf](?:\+\+|#)|[\p{L}\p{N}]+/gu;
+export const WORD_PATTERN = /\b[cf](?:\+\+|#)|[\p{L}\p{N}]+/gu;
 
 export function createWordSet(words: string): ReadonlySet<string> {
   return new Set(words.trim().split(/\s+/));
