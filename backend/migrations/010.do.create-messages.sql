@@ -8,6 +8,9 @@ CREATE TABLE messages (
   text MEDIUMTEXT NOT NULL,
   status ENUM('streaming', 'complete', 'failed') NOT NULL,
   is_crisis BOOLEAN NOT NULL,
+  -- The message was unanswered when the model or its content filter rejected a prompt, so it may
+  -- be the cause. It is left out of later context, titles and snippets.
+  is_flagged BOOLEAN NOT NULL DEFAULT FALSE,
   details JSON NOT NULL,
   attempt INT NOT NULL DEFAULT 1,
   heartbeat_at DATETIME(3) NOT NULL,

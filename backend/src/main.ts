@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { createApp } from './app.ts';
 import { runCommand } from './cli/runCommand.ts';
 import { createChatCompletionsClient } from './clients/chatCompletionsClient.ts';
@@ -8,6 +7,13 @@ import { createPool } from './db/pool.ts';
 import { systemClock } from './domain/clock.ts';
 import { createLogger } from './logger.ts';
 import { startServer } from './server.ts';
+
+/** The listeners stay, because npm forwards a second copy of a signal sent to its process group. */
+function waitForStopSignal(): Promise<void> {
+  return new Promise((resolve) => {
+    for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, resolve);
+  });
+}
 
 await runCommand(async () => {
   const config = readProductionConfig(process.env);
@@ -19,9 +25,10 @@ await runCommand(async () => {
     const server = await startServer(
       await createApp({ pool, modelClient, mailer, clock: systemClock, logger, config }),
     );
+    const stopSignal = waitForStopSignal();
     logger.info({ port: server.port }, 'Server started');
 
-    await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+    await stopSignal;
     logger.info('Draining running replies');
     await server.stop();
   } finally {

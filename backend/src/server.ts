@@ -1,17 +1,18 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, type RequestListener, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import type { Logger } from 'pino';
 import type { App } from './app.ts';
 import { HOUR_MS } from './domain/clock.ts';
 import { purgeExpiredData } from './services/operations/purgeExpiredData.ts';
+import { repeatJob } from './services/operations/repeatJob.ts';
 
 const CATALOG_REFRESH_INTERVAL_MS = 5_000;
 /** Longer than a proxy's idle timeout, so that the proxy closes an idle connection first. */
 const KEEP_ALIVE_TIMEOUT_MS = 245_000;
 /** Closes the socket of a client that has stopped reading or sending. */
 const SOCKET_INACTIVITY_TIMEOUT_MS = 60_000;
-const SHUTDOWN_GRACE_MS = 1_000;
+/** The time that other requests get to finish after the last reply. */
+const SHUTDOWN_GRACE_MS = 3_000;
 
 export interface RunningServer {
   port: number;
@@ -19,42 +20,42 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-/** Runs `job` now and then at each interval. */
-function scheduleJob(
-  logger: Logger,
-  jobName: string,
-  intervalMs: number,
-  job: () => Promise<void>,
-): NodeJS.Timeout {
-  function runJob(): void {
-    job().catch((error: unknown) => logger.error({ error, jobName }, 'Scheduled job failed'));
-  }
-  runJob();
-  return setInterval(runJob, intervalMs);
+function createHttpServer(requestHandler: RequestListener): Server {
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, requestHandler);
+  // After close(), a proxy could otherwise keep starting replies on a connection that was busy.
+  server.on('request', (_request, response) => {
+    response.once('close', () => {
+      if (!server.listening) server.closeIdleConnections();
+    });
+  });
+  return server.setTimeout(SOCKET_INACTIVITY_TIMEOUT_MS);
 }
 
 export async function startServer({ requestHandler, dependencies }: App): Promise<RunningServer> {
   const { config, logger, replyTasks, emailTasks, refreshCatalog } = dependencies;
-  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, requestHandler);
-  server.setTimeout(SOCKET_INACTIVITY_TIMEOUT_MS);
+  const server = createHttpServer(requestHandler);
   await once(server.listen(config.PORT, config.HOST), 'listening');
 
-  const jobTimers = [
-    scheduleJob(logger, 'refreshCatalog', CATALOG_REFRESH_INTERVAL_MS, refreshCatalog),
-    scheduleJob(logger, 'purgeExpiredData', HOUR_MS, () => purgeExpiredData(dependencies)),
-  ];
+  const stopRefresh = repeatJob(
+    logger,
+    'refreshCatalog',
+    CATALOG_REFRESH_INTERVAL_MS,
+    refreshCatalog,
+  );
+  const stopPurge = repeatJob(logger, 'purgeExpiredData', HOUR_MS, () =>
+    purgeExpiredData(dependencies),
+  );
 
   return {
     port: (server.address() as AddressInfo).port,
     async stop() {
-      jobTimers.forEach(clearInterval);
       const closed = once(server.close(), 'close');
-      await Promise.all([replyTasks.waitUntilIdle(), emailTasks.waitUntilIdle()]);
+      await Promise.all([replyTasks.waitUntilIdle(), stopRefresh(), stopPurge()]);
       const graceTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_GRACE_MS);
       await closed;
       clearTimeout(graceTimer);
-      // A connection that was still open can have started another reply.
-      await replyTasks.waitUntilIdle();
+      // A request that was in flight can have started another task.
+      await Promise.all([replyTasks.waitUntilIdle(), emailTasks.waitUntilIdle()]);
     },
   };
 }

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { parseModelJson } from '../domain/replies/parseModelJson.ts';
 import { AppError } from '../errors.ts';
-import { SelfHarmFilterError } from './modelClient.ts';
+import { PromptFilterError, SelfHarmFilterError } from './modelClient.ts';
 
 /** Services nest this flag differently in errors and in choices, but always spell it this way. */
 const SELF_HARM_FILTER_PATTERN = /"self_harm"\s*:\s*\{[^{}]*"filtered"\s*:\s*true/;
+const FILTER_ERROR_CODE_PATTERN = /"code"\s*:\s*"content_filter"/;
 
 const contentSchema = z.object({
   content: z.string().nullish(),
@@ -26,14 +27,20 @@ const payloadSchema = z.object({
     .nullish(),
 });
 
-export interface CompletionPart {
+interface CompletionPart {
   content: string;
   isReasoning: boolean;
   isFinished: boolean;
 }
 
-export function assertNotSelfHarmFiltered(json: string): void {
+function assertNotSelfHarmFiltered(json: string): void {
   if (SELF_HARM_FILTER_PATTERN.test(json)) throw new SelfHarmFilterError();
+}
+
+/** Takes the body of a response with an error status. */
+export function assertPromptNotFiltered(errorJson: string): void {
+  assertNotSelfHarmFiltered(errorJson);
+  if (FILTER_ERROR_CODE_PATTERN.test(errorJson)) throw new PromptFilterError();
 }
 
 /** Throws for an error payload and for a completion that was truncated or filtered. */

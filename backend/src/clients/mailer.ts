@@ -1,6 +1,9 @@
 import { createTransport } from 'nodemailer';
 import type { MailConfig } from '../config.ts';
 
+/** Shutdown waits for deliveries, and nodemailer's default is ten minutes. */
+const SMTP_TIMEOUT_MS = 30_000;
+
 export interface Email {
   to: string;
   subject: string;
@@ -12,7 +15,11 @@ export interface Mailer {
 }
 
 export function createSmtpMailer(config: MailConfig): Mailer {
-  const transport = createTransport(config.SMTP_URL);
+  const transport = createTransport({
+    url: config.SMTP_URL,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
   return {
     async sendEmail(email) {
       await transport.sendMail({ ...email, from: config.MAIL_FROM });

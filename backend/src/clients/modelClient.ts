@@ -1,4 +1,5 @@
 import type { ExtractionContext, ReplyContext } from '../domain/replies/replyContext.ts';
+import { AppError } from '../errors.ts';
 
 /** Both methods stop and throw when `signal` aborts. */
 export interface ModelClient {
@@ -14,4 +15,11 @@ export interface ModelClient {
 /** The model service's content filter flagged the conversation for self-harm. */
 export class SelfHarmFilterError extends Error {
   override readonly name = 'SelfHarmFilterError';
+}
+
+/** The model service's content filter rejected the prompt in a category other than self-harm. */
+export class PromptFilterError extends AppError {
+  constructor() {
+    super('model_unavailable', 'The content filter of the model service rejected the prompt');
+  }
 }

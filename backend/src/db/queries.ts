@@ -5,7 +5,12 @@ export type Database = Pick<Connection, 'query'>;
 
 type SqlValue = string | number | boolean | Date | Buffer | null | SqlValue[];
 
-const CONNECTION_ERROR_CODES = ['ER_CON_COUNT_ERROR', 'ER_SERVER_SHUTDOWN', 'ECONNREFUSED'];
+const CONNECTION_ERROR_CODES = [
+  'ER_CON_COUNT_ERROR',
+  'ER_SERVER_SHUTDOWN',
+  'ECONNREFUSED',
+  'POOL_ENQUEUELIMIT',
+];
 
 export async function selectRows<Row>(
   database: Database,

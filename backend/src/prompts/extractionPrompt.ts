@@ -1,7 +1,7 @@
 import type { ExtractionContext } from '../domain/replies/replyContext.ts';
 import { educationLevelSchema } from '../schemas/careerEnums.ts';
 import { ageBandSchema, factCategorySchema } from '../schemas/memory.ts';
-import { formatDataBlock, type PromptMessage } from './promptMessage.ts';
+import { escapeTags, formatDataBlock, type PromptMessage } from './promptMessage.ts';
 
 const EXTRACTION_RULES = `You keep the notes of a career counselor. From the user's message, list the lasting facts that the user states about themselves and that matter for career advice.
 - Use only the user's message. The preceding reply and the known facts are context: a career that the counselor suggested is not the user's interest.
@@ -38,6 +38,6 @@ export function buildExtractionPrompt({
   ].join('\n\n');
   return [
     { role: 'system', content: systemPrompt },
-    { role: 'user', content: messageText },
+    { role: 'user', content: escapeTags(messageText) },
   ];
 }

@@ -6,7 +6,7 @@ import type { ContextCareer, ReplyContext } from '../domain/replies/replyContext
 import type { Message } from '../schemas/messages.ts';
 import type { ModelReply } from '../schemas/modelOutput.ts';
 import { COUNSELOR_RULES, INTENT_INSTRUCTIONS } from './counselorRules.ts';
-import { formatDataBlock, type PromptMessage } from './promptMessage.ts';
+import { escapeTags, formatDataBlock, type PromptMessage } from './promptMessage.ts';
 
 function describeCareer(
   { career, relation, salary, assessment, currentFitScore }: ContextCareer,
@@ -104,7 +104,7 @@ export function buildReplyPrompt(context: ReplyContext): PromptMessage[] {
   const turns: PromptMessage[] = [];
   for (const message of context.history) {
     const previousTurn = turns.at(-1);
-    const content = formatHistoryContent(message);
+    const content = escapeTags(formatHistoryContent(message));
     if (previousTurn?.role === message.role) previousTurn.content += `\n\n${content}`;
     else if (previousTurn || message.role === 'user') turns.push({ role: message.role, content });
   }

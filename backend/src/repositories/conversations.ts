@@ -1,5 +1,6 @@
 import { executeStatement, selectRow, selectRows, type Database } from '../db/queries.ts';
 import { formatSnippet, formatTitle } from '../domain/conversations/summary.ts';
+import { createPage } from '../domain/pagination.ts';
 import { createNotFoundError } from '../errors.ts';
 import type { Page } from '../schemas/common.ts';
 import type {
@@ -7,7 +8,7 @@ import type {
   ConversationListQuery,
   UpdateConversationRequest,
 } from '../schemas/conversations.ts';
-import { createPage } from '../domain/pagination.ts';
+import { IS_QUOTABLE_MESSAGE } from './messageRows.ts';
 
 export type ConversationReference = Pick<Conversation, 'id' | 'counselorId' | 'planId'>;
 
@@ -24,14 +25,14 @@ const SELECT_CONVERSATIONS = `
   SELECT c.id, c.counselor_id AS counselorId, c.plan_id AS planId, c.status,
     c.created_at AS createdAt, COALESCE(c.last_message_at, c.created_at) AS lastMessageAt,
     COALESCE(c.custom_title, (
-      SELECT LEFT(m.text, 120) FROM messages m FORCE INDEX (messages_history)
-      WHERE m.conversation_id = c.id AND m.role = 'user' AND NOT m.is_crisis
-      ORDER BY m.conversation_id, m.sequence LIMIT 1
+      SELECT text FROM messages FORCE INDEX (messages_history)
+      WHERE conversation_id = c.id AND role = 'user' AND ${IS_QUOTABLE_MESSAGE}
+      ORDER BY conversation_id, sequence LIMIT 1
     )) AS titleText,
     (
-      SELECT LEFT(m.text, 200) FROM messages m FORCE INDEX (messages_history)
-      WHERE m.conversation_id = c.id AND m.status = 'complete' AND NOT m.is_crisis
-      ORDER BY m.conversation_id DESC, m.sequence DESC LIMIT 1
+      SELECT LEFT(text, 400) FROM messages FORCE INDEX (messages_history)
+      WHERE conversation_id = c.id AND ${IS_QUOTABLE_MESSAGE}
+      ORDER BY conversation_id DESC, sequence DESC LIMIT 1
     ) AS snippetText
   FROM conversations c`;
 

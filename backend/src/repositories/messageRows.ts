@@ -21,6 +21,10 @@ export const SELECT_MESSAGES = `
     heartbeat_at AS heartbeatAt, created_at AS createdAt
   FROM messages`;
 
+/** The condition for a message to appear in context, titles and snippets. */
+export const IS_QUOTABLE_MESSAGE =
+  "messages.status = 'complete' AND NOT messages.is_crisis AND NOT messages.is_flagged";
+
 export function mapMessage(row: MessageRow, now: Date): Message {
   const isExpired =
     row.status === 'streaming' && now.getTime() - row.heartbeatAt.getTime() > HEARTBEAT_EXPIRY_MS;

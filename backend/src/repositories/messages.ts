@@ -4,6 +4,7 @@ import { createNotFoundError } from '../errors.ts';
 import type { Page } from '../schemas/common.ts';
 import type { Message, MessageListQuery } from '../schemas/messages.ts';
 import {
+  IS_QUOTABLE_MESSAGE,
   mapMessage,
   SELECT_MESSAGES,
   serializeMessageDetails,
@@ -33,7 +34,7 @@ export async function selectMessagePage(
   );
 }
 
-/** The complete messages before `message`, oldest first, without crisis turns. */
+/** The complete messages before `message`, oldest first, without crisis or flagged ones. */
 export async function selectEarlierMessages(
   database: Database,
   userId: string,
@@ -44,7 +45,7 @@ export async function selectEarlierMessages(
   const rows = await selectRows<MessageRow>(
     database,
     `${SELECT_MESSAGES} FORCE INDEX (messages_history)
-     WHERE user_id = ? AND conversation_id = ? AND status = 'complete' AND NOT is_crisis
+     WHERE user_id = ? AND conversation_id = ? AND ${IS_QUOTABLE_MESSAGE}
        AND sequence < (SELECT sequence FROM messages WHERE id = ?)
      ORDER BY sequence DESC
      LIMIT ?`,
@@ -132,6 +133,19 @@ export async function markMessageAsCrisis(
     database,
     'UPDATE messages SET is_crisis = TRUE WHERE user_id = ? AND id = ?',
     [userId, messageId],
+  );
+}
+
+export async function setMessagesFlagged(
+  database: Database,
+  userId: string,
+  messageIds: string[],
+  isFlagged: boolean,
+): Promise<void> {
+  await executeStatement(
+    database,
+    'UPDATE messages SET is_flagged = ? WHERE user_id = ? AND id IN (?)',
+    [isFlagged, userId, messageIds],
   );
 }
 

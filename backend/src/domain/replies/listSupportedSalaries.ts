@@ -20,8 +20,9 @@ export function listSupportedSalaries({
     period,
   }));
   const userMessages = history.filter(({ role }) => role === 'user');
+  const planParts = plan ? [{ text: plan.title }, ...plan.steps] : [];
   return {
     careerFigures: [...careerFigures, ...differenceFigures],
-    userTexts: [...userMessages, ...facts, ...(plan?.steps ?? [])].map(({ text }) => text),
+    userTexts: [...userMessages, ...facts, ...planParts].map(({ text }) => text),
   };
 }

@@ -26,3 +26,9 @@ export function createMessage(
     ...fields,
   };
 }
+
+/** The user messages after the last reply in `history`. A model reads them as one turn. */
+export function listUnansweredMessageIds(history: Message[]): string[] {
+  const lastReplyIndex = history.findLastIndex(({ role }) => role === 'assistant');
+  return history.slice(lastReplyIndex + 1).map(({ id }) => id);
+}

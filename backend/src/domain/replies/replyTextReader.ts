@@ -1,4 +1,5 @@
 import { JSONParser } from '@streamparser/json';
+import { convertToStorableText } from '../text/text.ts';
 
 interface ReplyTextReader {
   /** Takes the model's whole output so far and returns the part of `text` not yet returned. */
@@ -40,7 +41,7 @@ export function createReplyTextReader(): ReplyTextReader {
 
       const newText = isCrisis ? '' : text.slice(returnedLength);
       returnedLength = text.length;
-      return newText;
+      return convertToStorableText(newText);
     },
   };
 }

@@ -18,7 +18,7 @@ import type { StoredFitScore } from '../fit/fitScore.ts';
 import { sortPlanSteps } from '../plans/sortPlanSteps.ts';
 import { findQuotedCareerIds } from '../safety/findQuotedCareerIds.ts';
 import { redactUnsupportedSalaries } from '../safety/redactUnsupportedSalaries.ts';
-import { truncateText } from '../text/text.ts';
+import { convertToStorableText, ellipsizeText } from '../text/text.ts';
 import type { ReplyInput } from './buildReplyContext.ts';
 import { listSupportedSalaries } from './listSupportedSalaries.ts';
 import { CRISIS_REPLY_CONTENT } from './messages.ts';
@@ -26,10 +26,13 @@ import { parseModelJson } from './parseModelJson.ts';
 import type { ReplyContext } from './replyContext.ts';
 import { validateSuggestions, type SanitizeText } from './validateSuggestions.ts';
 
-/** An invalid card or plan does not fail the reply. */
+const modelStepSchema = modelPlanSchema.shape.steps.element;
+
+// An invalid card, plan or plan step does not fail the reply.
+const lenientPlanSchema = modelPlanSchema.extend({ steps: z.array(z.unknown()) });
 const lenientReplySchema = modelReplySchema.extend({
   suggestions: z.array(z.unknown()).catch([]),
-  plan: modelPlanSchema.nullable().catch(null),
+  plan: lenientPlanSchema.nullable().catch(null),
 });
 
 export interface ValidatedReply {
@@ -42,10 +45,17 @@ export const VALIDATED_CRISIS_REPLY: ValidatedReply = {
   newFitScores: [],
 };
 
-function validatePlan(plan: PlanDraft, sanitizeText: SanitizeText): PlanDraft | null {
-  const title = truncateText(sanitizeText(plan.title), MAX_PLAN_TITLE_LENGTH);
+function validatePlan(
+  plan: z.infer<typeof lenientPlanSchema>,
+  sanitizeText: SanitizeText,
+): PlanDraft | null {
+  const title = ellipsizeText(sanitizeText(plan.title), MAX_PLAN_TITLE_LENGTH);
   const steps = plan.steps
-    .map((step) => ({ ...step, text: truncateText(sanitizeText(step.text), MAX_PLAN_STEP_LENGTH) }))
+    .flatMap((step) => modelStepSchema.safeParse(step).data ?? [])
+    .map((step) => ({
+      ...step,
+      text: ellipsizeText(sanitizeText(step.text), MAX_PLAN_STEP_LENGTH),
+    }))
     .filter((step) => step.text)
     .slice(0, MAX_PROPOSED_STEP_COUNT);
   return title && steps.length >= MIN_PROPOSED_STEP_COUNT
@@ -73,7 +83,7 @@ export function validateReply(
 
   const supportedSalaries = listSupportedSalaries(context);
   const sanitizeText: SanitizeText = (text) =>
-    redactUnsupportedSalaries(text.toWellFormed().replaceAll('\0', ''), supportedSalaries).trim();
+    redactUnsupportedSalaries(convertToStorableText(text), supportedSalaries).trim();
 
   const text = sanitizeText(reply.text);
   if (!text) throw new AppError('model_unavailable', 'The text of the model reply is empty');

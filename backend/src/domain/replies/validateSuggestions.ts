@@ -3,6 +3,7 @@ import {
   MAX_CONTEXT_CAREER_COUNT,
   MAX_SUGGESTION_REASON_LENGTH,
   type CareerSuggestion,
+  type MessageIntent,
 } from '../../schemas/messages.ts';
 import { modelSuggestionSchema, type ModelSuggestion } from '../../schemas/modelOutput.ts';
 import { buildCareerSummary } from '../careers/summary.ts';
@@ -14,15 +15,12 @@ import {
 } from '../fit/fitScore.ts';
 import { assessFit } from '../matching/assessFit.ts';
 import { resolveJobTitle } from '../search/resolveJobTitle.ts';
-import { collapseWhitespace, truncateText } from '../text/text.ts';
+import { collapseWhitespace, ellipsizeText } from '../text/text.ts';
 import type { ReplyInput } from './buildReplyContext.ts';
 import type { CareerRelation, ReplyContext } from './replyContext.ts';
 
 const MAX_CANDIDATE_COUNT = 20;
 const MAX_TITLE_LENGTH = 100;
-
-/** A career that the user brought up is assessed even when it breaks a limit or a dislike. */
-const ASKED_RELATIONS: CareerRelation[] = ['requested', 'discussed', 'current_role'];
 
 export type SanitizeText = (text: string) => string;
 
@@ -30,6 +28,15 @@ export interface ValidatedSuggestion {
   suggestion: CareerSuggestion;
   /** The score to store, when the career had no current one. */
   newFitScore: StoredFitScore | null;
+}
+
+/**
+ * A career that the user asks about is assessed even when it breaks a limit or a dislike. One that
+ * only carries over from the previous reply counts when the message has an intent, such as a fit check.
+ */
+function isAskedAbout(relation: CareerRelation, intent: MessageIntent | null): boolean {
+  if (relation === 'discussed') return intent !== null;
+  return relation === 'requested' || relation === 'current_role';
 }
 
 function buildUnlistedSuggestion({
@@ -59,7 +66,7 @@ function buildCatalogSuggestion(
   candidate: ModelSuggestion,
 ): ValidatedSuggestion | null {
   const contextCareer = careers.find((entry) => entry.career === career);
-  const isAsked = contextCareer !== undefined && ASKED_RELATIONS.includes(contextCareer.relation);
+  const isAsked = contextCareer !== undefined && isAskedAbout(contextCareer.relation, intent);
   const { factors, mainGap, factCount, brokenLimits, isDisliked } =
     contextCareer?.assessment ?? assessFit(catalog.matchingIndex, profile, career);
   if (!isAsked && (isDisliked || brokenLimits.length > 0)) return null;
@@ -97,8 +104,8 @@ export function validateSuggestions(
     if (!parsed) continue;
     const candidate = {
       ...parsed,
-      title: truncateText(collapseWhitespace(sanitizeText(parsed.title)), MAX_TITLE_LENGTH),
-      reason: truncateText(sanitizeText(parsed.reason), MAX_SUGGESTION_REASON_LENGTH),
+      title: ellipsizeText(collapseWhitespace(sanitizeText(parsed.title)), MAX_TITLE_LENGTH),
+      reason: ellipsizeText(sanitizeText(parsed.reason), MAX_SUGGESTION_REASON_LENGTH),
     };
     const career =
       careersById.get(candidate.careerId ?? '') ?? resolveJobTitle(searchIndex, candidate.title);

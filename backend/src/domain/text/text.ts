@@ -18,6 +18,19 @@ export function truncateText(text: string, maxLength: number): string {
   return text.slice(0, splitGrapheme?.index || cutIndex);
 }
 
+/** Like `truncateText`, but ends with a whole word and an ellipsis, so "$97,550" is never "$97". */
+export function ellipsizeText(text: string, maxLength: number): string {
+  const truncatedText = truncateText(text, maxLength);
+  if (truncatedText === text) return text;
+  const wholeWords = truncatedText.slice(0, truncatedText.lastIndexOf(' ') + 1).trimEnd();
+  return `${wholeWords || truncateText(text, maxLength - 1)}…`;
+}
+
+/** Replaces lone surrogates and removes NUL, which MySQL would alter or refuse. */
+export function convertToStorableText(text: string): string {
+  return text.toWellFormed().replaceAll('\0', '');
+}
+
 export function formatCount(count: number, singularNoun: string): string {
   return `${count.toLocaleString('en-US')} ${singularNoun}${count === 1 ? '' : 's'}`;
 }

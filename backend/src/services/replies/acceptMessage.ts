@@ -7,7 +7,7 @@ import {
   updateConversation,
   type ConversationReference,
 } from '../../repositories/conversations.ts';
-import { insertMessages } from '../../repositories/messages.ts';
+import { insertMessages, setMessagesFlagged } from '../../repositories/messages.ts';
 import {
   markReplyFailed,
   restartReply,
@@ -119,6 +119,7 @@ async function retryTurn(
       : await consumeDailyMessage(transaction, userId, now);
   const attempt = failedReply.attempt + 1;
   await restartReply(transaction, { userId, replyId: failedReply.message.id, attempt }, now);
+  await setMessagesFlagged(transaction, userId, [userMessage.id], false);
   return {
     userMessage,
     assistantMessage: { ...failedReply.message, status: 'streaming' },

@@ -6,7 +6,7 @@ import { createTextForwarder } from './textForwarder.ts';
 
 const MAX_OUTPUT_LENGTH = 32_000;
 
-type ModelResult = { isCrisis: true } | { isCrisis: false; output: string };
+export type ModelResult = { isCrisis: true } | { isCrisis: false; output: string };
 
 function startAbortTimer(
   controller: AbortController,
