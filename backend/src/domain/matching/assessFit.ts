@@ -27,7 +27,9 @@ type Explanations = Record<FitFactor['name'], Explanation>;
 
 const FACTOR_NAMES = ['interests', 'personality', 'experience', 'education'] as const;
 const MAX_REASON_COUNT = 3;
-const BROKEN_LIMIT_PENALTY = 0.12;
+const BROKEN_LIMIT_WEIGHT = 0.8;
+/** Keeps a disliked career a Low fit, however well the user is prepared for it. */
+const MAX_DISLIKED_FIT = 0.35;
 
 /** Up to two interests come first, so that experience or personality keeps a slot. */
 function listPersonalReasons({ interests, experience, personality }: Explanations): string[] {
@@ -60,6 +62,8 @@ export function assessFit(
         ? describeSalaryLimit(profile, career)
         : describeTrainingLimit(profile, trainingMonths),
   }));
+  const fit = combineFactors(scores) * BROKEN_LIMIT_WEIGHT ** brokenLimits.length;
+  const isCareerDisliked = isDisliked(profile, entry);
   return {
     factors: FACTOR_NAMES.map((name) => {
       const score = scores[name];
@@ -69,13 +73,11 @@ export function assessFit(
     }),
     mainGap: interests.gap ?? experience.gap ?? education.gap ?? personality.gap,
     factCount: FACTOR_NAMES.reduce((sum, name) => sum + explanations[name].factCount, 0),
-    estimatedScore: toWholePercent(
-      combineFactors(scores) - BROKEN_LIMIT_PENALTY * brokenLimits.length,
-    ),
+    estimatedScore: toWholePercent(isCareerDisliked ? Math.min(fit, MAX_DISLIKED_FIT) : fit),
     reasons:
       personalReasons.length > 0 ? personalReasons : listMarketReasons(career, profile.region),
     brokenLimits,
-    isDisliked: isDisliked(profile, entry),
+    isDisliked: isCareerDisliked,
     trainingMonths,
   };
 }

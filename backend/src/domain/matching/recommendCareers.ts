@@ -26,11 +26,14 @@ export interface RecommendationResult {
 }
 
 const UNPERSONALIZED_VARIETY_WEIGHT = 3;
+/** Professional athlete and fashion model: no training leads there, so the user must name them. */
+const SCOUTED_CAREER_IDS = ['27-2021.00', '41-9012.00'];
 
 function isSuggestible(profile: UserProfile, entry: CareerEntry): boolean {
   return (
     entry.career.figures.blsCode !== profile.currentCareer?.figures.blsCode &&
     !isDisliked(profile, entry) &&
+    (!SCOUTED_CAREER_IDS.includes(entry.career.id) || profile.namedEntries.includes(entry)) &&
     (!lacksRequiredExperience(profile, entry) || isLongTermOption(profile, entry))
   );
 }

@@ -9,7 +9,11 @@ const MIN_RELATED_STRENGTH = 0.45;
 const MIN_FIELD_EXPERIENCE_STRENGTH = 0.6;
 /** Somebody this far into a job can plan for a role that asks for that level of experience. */
 const MIN_JOB_MONTHS = { none: 0, under_five_years: 12, five_years_or_more: 36 };
+/** The assumed time to gain each level of experience from nothing. */
+const EXPERIENCE_MONTHS = { none: 0, under_five_years: 36, five_years_or_more: 60 };
 const CHIEF_EXECUTIVE_BLS_CODE = '11-1011';
+/** Its experience is flight hours, which no merely related job gives. */
+const AIRLINE_PILOT_BLS_CODE = '53-2011';
 
 /** Roles reached after years in a graduate profession: IT manager, art director, judge. */
 function isSeniorRole({ career: { figures } }: CareerEntry): boolean {
@@ -32,7 +36,8 @@ function isQualifyingJob(job: Job, target: CareerEntry): boolean {
   if (job.months !== null && job.months < MIN_JOB_MONTHS[target.career.figures.experienceLevel])
     return false;
   if (isNextRole(job.entry, target)) return true;
-  if (isPromotionOnly(target)) return false;
+  if (isPromotionOnly(target) || target.career.figures.blsCode === AIRLINE_PILOT_BLS_CODE)
+    return false;
   const isSameCategory = job.entry.career.category === target.career.category;
   if (isSeniorRole(target)) return isSameCategory && isRelatedCareer(job.entry, target);
   if (isNeighboringSupervisor(job.entry, target)) return true;
@@ -63,14 +68,15 @@ export function lacksRequiredExperience(profile: UserProfile, entry: CareerEntry
 
 /**
  * Whether a career is worth suggesting to somebody who has yet to gain its experience, as chef is
- * to a student who loves cooking. A training limit leaves no time for that.
+ * to a student who loves cooking. A training limit must leave time to gain it.
  */
 export function isLongTermOption(profile: UserProfile, entry: CareerEntry): boolean {
   if (isSeniorRole(entry) || isPromotionOnly(entry)) return false;
-  if (profile.maxTrainingMonths !== null) return false;
+  const { experienceLevel } = entry.career.figures;
+  if ((profile.maxTrainingMonths ?? Infinity) < EXPERIENCE_MONTHS[experienceLevel]) return false;
   if (profile.namedEntries.includes(entry)) return true;
   if (profile.jobs.length > 0) {
-    return !entry.isSupervisory && entry.career.figures.experienceLevel === 'under_five_years';
+    return !entry.isSupervisory && experienceLevel === 'under_five_years';
   }
   // A first-line supervisor (not coded 11) is a promotion, never a career to aim for from outside.
   return !entry.isSupervisory || entry.career.id.startsWith('11-');

@@ -27,33 +27,51 @@ function getRepetitionPenalty(candidate: Candidate, selected: Candidate): number
   );
 }
 
+function isSameBlsRow(first: Candidate, second: Candidate): boolean {
+  return first.entry.career.figures.blsCode === second.entry.career.figures.blsCode;
+}
+
+/** `candidates` must be sorted by `rankScore`, highest first. */
+function findNextCandidate(
+  candidates: Candidate[],
+  selection: Candidate[],
+  varietyWeight: number,
+): Candidate | null {
+  let bestCandidate: Candidate | null = null;
+  let bestScore = -Infinity;
+  for (const candidate of candidates) {
+    if (candidate.rankScore <= bestScore) break;
+    if (selection.some((selected) => isSameBlsRow(candidate, selected))) continue;
+    const penalty = selection.reduce(
+      (sum, selected) => sum + getRepetitionPenalty(candidate, selected),
+      0,
+    );
+    const score = candidate.rankScore - varietyWeight * Math.min(penalty, MAX_REPETITION_PENALTY);
+    if (score > bestScore) {
+      bestCandidate = candidate;
+      bestScore = score;
+    }
+  }
+  return bestCandidate;
+}
+
 /**
- * Selects greedily, lowering what resembles each selected career and dropping the rest of its BLS
- * row. No step depends on `limit`, so a shorter list is a prefix of a longer one.
+ * Selects greedily, one career per BLS row, lowering what resembles the careers already selected.
+ * No step depends on `limit`, so a shorter list is a prefix of a longer one.
  */
 export function selectVaried(
   candidates: Candidate[],
   limit: number,
   varietyWeight: number,
 ): CareerEntry[] {
-  const selectedEntries: CareerEntry[] = [];
-  let remaining = candidates.map(({ entry, rankScore, leadingInterest }) => ({
-    entry,
-    rankScore,
-    leadingInterest,
-    minRankScore: rankScore - varietyWeight * MAX_REPETITION_PENALTY,
-  }));
-  while (selectedEntries.length < limit && remaining.length > 0) {
-    const selected = remaining.reduce((best, candidate) =>
-      candidate.rankScore > best.rankScore ? candidate : best,
-    );
-    const { blsCode } = selected.entry.career.figures;
-    selectedEntries.push(selected.entry);
-    remaining = remaining.filter(({ entry }) => entry.career.figures.blsCode !== blsCode);
-    for (const candidate of remaining) {
-      const penalty = varietyWeight * getRepetitionPenalty(candidate, selected);
-      candidate.rankScore = Math.max(candidate.minRankScore, candidate.rankScore - penalty);
-    }
+  const sortedCandidates = candidates.toSorted(
+    (first, second) => second.rankScore - first.rankScore,
+  );
+  const selection: Candidate[] = [];
+  while (selection.length < limit) {
+    const candidate = findNextCandidate(sortedCandidates, selection, varietyWeight);
+    if (!candidate) break;
+    selection.push(candidate);
   }
-  return selectedEntries;
+  return selection.map(({ entry }) => entry);
 }

@@ -51,7 +51,7 @@ function describeRequirement(profile: UserProfile, entry: CareerEntry, training:
   const levelMonths =
     EDUCATION_MONTHS[educationLevel] - EDUCATION_MONTHS[profile.assumedEducationLevel];
   const needsOwnProgram = training.studyMonths > Math.max(0, levelMonths);
-  return `${formatLevel(educationLevel)}${needsOwnProgram ? ' in this field' : ''}`;
+  return needsOwnProgram && entry.program ? entry.program.description : formatLevel(educationLevel);
 }
 
 function describeEvidence(profile: UserProfile, entry: CareerEntry, training: Training): string {

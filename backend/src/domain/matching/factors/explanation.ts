@@ -1,5 +1,6 @@
-/** The user-facing account of one known factor for one career. */
+/** The user-facing account of one factor for one career. */
 export interface Explanation {
+  /** Meaningful only when the factor has a score. */
   evidence: string;
   /** What speaks for the career, best first. Empty when nothing does. */
   reasons: string[];

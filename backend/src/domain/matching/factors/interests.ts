@@ -110,7 +110,8 @@ export function explainInterests(profile: UserProfile, entry: CareerEntry): Expl
   const factCount =
     countFacts([...profile.interests, ...dislikes]) + (profile.interestVector ? 1 : 0);
   if (dislikes.length === 0) {
-    const gap = reasons.length > 0 ? null : 'The work has little in common with your interests.';
+    const isUnmatched = factCount > 0 && reasons.length === 0;
+    const gap = isUnmatched ? 'The work has little in common with your interests.' : null;
     return { evidence: describeLikes(profile, matches, quizMatch), reasons, gap, factCount };
   }
   const conflict = `something you’d rather avoid: ${joinLabels(dislikes)}`;

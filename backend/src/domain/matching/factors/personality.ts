@@ -34,7 +34,10 @@ export function explainPersonality({ traits }: UserProfile, entry: CareerEntry):
       ? capitalizeFirstLetter(joinLabels(matches))
       : `Less central here: ${joinLabels(traits)}`,
     reasons: matches.slice(0, 1).map(describeReason),
-    gap: isMatched ? null : 'The work draws little on the traits you described.',
+    gap:
+      isMatched || traits.length === 0
+        ? null
+        : 'The work draws little on the traits you described.',
     factCount: countFacts(traits),
   };
 }

@@ -17,7 +17,7 @@ const RELATED_CAREER_STRENGTH = 0.45;
 const GENERIC_TERMS = new Set(extractTopicTerms(GENERIC_WORDS));
 const STANDALONE_TERMS = new Set(extractTopicTerms(STANDALONE_WORDS));
 
-function findTopicPhrases(vocabulary: Vocabulary, { fact, subject }: Clause): Phrase[] {
+function findTopicPhrases(vocabulary: Vocabulary, { fact, subject, stance }: Clause): Phrase[] {
   const isSkill = fact.category === 'skills' || fact.category === 'experience';
   const terms = extractTopicTerms(subject);
   const phrases = findPhrases(isSkill ? vocabulary.skills : vocabulary.interests, terms);
@@ -25,7 +25,9 @@ function findTopicPhrases(vocabulary: Vocabulary, { fact, subject }: Clause): Ph
     (term) => !GENERIC_TERMS.has(term) && !/^\d+$/.test(term),
   );
   if (otherTerms.length > 0) return phrases.filter((phrase) => !STANDALONE_TERMS.has(phrase.key));
-  const postings = phrases.length === 0 && vocabulary.partialTerms.get(key);
+  // Partial terms are too loose for other facts: "career change" would match "climate change".
+  const isLike = fact.category === 'interests' && stance === 'positive';
+  const postings = isLike && phrases.length === 0 && vocabulary.partialTerms.get(key);
   return postings ? [{ text: subject, key, postings }] : phrases;
 }
 
@@ -78,9 +80,9 @@ function createCareerTopic(
 /** Empty when the clause says nothing about any career. */
 export function findTopics(index: MatchingIndex, clause: Clause): Topic[] {
   const phrases = findTopicPhrases(index.vocabulary, clause);
+  const canBeTitle = phrases.length === 0 && clause.subject.length <= MAX_LABEL_LENGTH;
   const canNameCareer =
-    clause.fact.category !== 'experience' &&
-    (phrases.length === 0 || ROLE_PATTERN.test(clause.subject));
+    clause.fact.category !== 'experience' && (canBeTitle || ROLE_PATTERN.test(clause.subject));
   const [namedCareer] = canNameCareer ? findNamedCareers(index.searchIndex, clause.subject) : [];
   return namedCareer
     ? [createCareerTopic(index, clause, phrases, requireEntry(index, namedCareer))]

@@ -21,7 +21,8 @@ const TITLE_PREFIX_PATTERN =
 const TITLE_SUFFIX_PATTERN = / ?[,(].*| (?:at|in|for|with|since) .*/i;
 /** Text that starts with a verb or preposition describes work without giving a title. */
 const DESCRIPTION_PATTERN =
-  /^(?:in|at|of|has|have|no|never|works?|experience|led|ran|built|taught|(?!registered|licensed|certified|armed|skilled|advanced|embedded)\w{3,}ed)\b|\bexperience$/i;
+  /^(?:in|at|of|has|have|works?|experience|led|ran|built|taught|(?!registered|licensed|certified|armed|skilled|advanced|embedded)\w{3,}ed)\b|\bexperience$/i;
+const NOT_EMPLOYED_PATTERN = /\b(?:no|not|never|volunteer\w*|interned|shadow\w*|wants?)\b/i;
 const NON_JOB_PATTERN =
   /\b(?:student|intern|volunteer|unemployed|mom|mother|dad|father|parent|homemaker|housewife)(?: of .*)?$/i;
 
@@ -30,6 +31,7 @@ function findMonths(text: string): number | null {
 }
 
 function parseTitle(text: string): string | null {
+  if (NOT_EMPLOYED_PATTERN.test(text)) return null;
   const title = collapseWhitespace(text.replace(DURATION_PATTERN, ''))
     .replace(TITLE_PREFIX_PATTERN, '')
     .replace(TITLE_SUFFIX_PATTERN, '');

@@ -179,6 +179,7 @@ export const FIELD_LEXICON: LexiconEntry[] = [
     'aviation, airplanes, planes, aircraft, flying',
     { 'term:airplanes': 0.9, 'code:53-2': 0.7, 'code:49-2091': 0.7 },
   ],
+  ['pilot', { 'code:53-201': 0.9 }],
   ['boats, ships, sailing', { 'code:53-5': 0.85, 'code:17-2121': 0.8, 'code:49-3051': 0.8 }],
   ['ocean, sea, marine life, marine biology', { 'term:the ocean': 1, 'code:19-1023': 0.8 }],
   ['trains, railroads', { 'code:53-4': 0.85 }],
