@@ -1,6 +1,6 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import type { ModelClient } from '../../src/clients/modelClient.ts';
-import { parseStatements } from '../../src/domain/statements/parseStatements.ts';
+import { parseAnswerStatements } from '../../src/domain/replies/interpretMessage.ts';
 import { composeReply } from './composeReply.ts';
 
 /** Answers from the context alone, one word every `tokenIntervalMs`. */
@@ -13,9 +13,11 @@ export function createRuleBasedModelClient(tokenIntervalMs: number): ModelClient
         if (tokenIntervalMs > 0) await waitForTimeout(tokenIntervalMs, undefined, { signal });
       }
     },
-    async extractFacts({ messageText }, signal) {
+    async extractFacts({ messageText, precedingReplyText }, signal) {
       signal.throwIfAborted();
-      return JSON.stringify({ facts: parseStatements(messageText) });
+      return JSON.stringify({
+        facts: parseAnswerStatements(messageText, precedingReplyText ?? ''),
+      });
     },
   };
 }

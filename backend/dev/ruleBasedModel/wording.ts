@@ -1,17 +1,21 @@
-import { formatSalary } from '../../src/domain/careers/salary.ts';
 import { formatJobTitle, lowerCaseWords } from '../../src/domain/matching/wording.ts';
 import type { ContextCareer } from '../../src/domain/replies/replyContext.ts';
-import type { SalaryPeriod } from '../../src/schemas/careerEnums.ts';
 import type { OptionalText } from './replyDraft.ts';
 
-const listFormat = new Intl.ListFormat('en-GB');
+// en-GB omits the comma before the last item, as the app's own text does.
+const conjunctionFormat = new Intl.ListFormat('en-GB');
+const disjunctionFormat = new Intl.ListFormat('en-GB', { type: 'disjunction' });
 
 export function joinSentences(...sentences: OptionalText[]): string {
   return sentences.filter(Boolean).join(' ');
 }
 
 export function joinWithAnd(items: string[]): string {
-  return listFormat.format(items);
+  return conjunctionFormat.format(items);
+}
+
+export function joinWithOr(items: string[]): string {
+  return disjunctionFormat.format(items);
 }
 
 export function formatBullets(items: string[]): string {
@@ -31,9 +35,4 @@ export function formatName({ career }: ContextCareer): string {
 /** "a registered nurse" */
 export function formatRole({ career }: ContextCareer): string {
   return formatJobTitle(career.title);
-}
-
-/** "**$63,190** a year" */
-export function formatBoldSalary(amount: number, period: SalaryPeriod): string {
-  return formatSalary(amount, period).replace(/^\S+/, '**$&**');
 }

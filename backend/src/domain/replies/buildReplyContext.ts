@@ -10,6 +10,7 @@ import { buildUserProfile } from '../matching/userProfile.ts';
 import { createUntypedFactContent } from '../memory/factContent.ts';
 import { isConflictingFact, isDuplicateFact } from '../memory/planFactWrite.ts';
 import { selectContextFacts } from '../memory/selectContextFacts.ts';
+import { detectSuggestionCriteria } from './detectIntent.ts';
 import { interpretMessage } from './interpretMessage.ts';
 import type { ContextCareer, ReplyContext, SalaryDifference } from './replyContext.ts';
 import { selectContextCareers } from './selectContextCareers.ts';
@@ -52,21 +53,29 @@ function listSalaryDifferences(careers: ContextCareer[]): SalaryDifference[] {
 export function buildReplyContext(input: ReplyInput): ReplyContext {
   const { catalog, counselor, userMessage, earlierMessages, facts, fitScores, plan } = input;
   const earlierReplies = earlierMessages.filter(({ role }) => role === 'assistant');
-  const interpretation = interpretMessage(catalog, userMessage, earlierReplies.at(-1));
-  const { intent, statedFacts, topic } = interpretation;
+  const interpretation = interpretMessage(catalog, userMessage, earlierReplies, counselor.greeting);
+  const { intent } = interpretation;
+  const criteria = detectSuggestionCriteria(userMessage.text);
 
-  const topicFacts = topic ? [createUntypedFactContent('interests', topic)] : [];
+  const topicFacts =
+    intent === 'suggest_careers' && criteria.topic
+      ? [createUntypedFactContent('interests', criteria.topic)]
+      : [];
+  const statedFacts = [...interpretation.statedFacts, ...topicFacts];
   const profile = buildUserProfile(
     catalog.matchingIndex,
-    [...statedFacts, ...topicFacts].reduce(applyStatedFact, facts),
+    statedFacts.reduce(applyStatedFact, facts),
   );
 
   const selection = selectContextCareers({
     ...interpretation,
+    statedFacts,
     catalog,
     counselor,
     profile,
+    criteria,
     earlierReplies,
+    plan,
     messageText: userMessage.text,
   });
   const careers = selection.careers.map(({ career, relation }) => {

@@ -1,26 +1,45 @@
 import type { CareerRecord } from '../../schemas/catalog.ts';
 import type { CounselorRecord } from '../../schemas/counselors.ts';
 import type { LimitName } from '../../schemas/fit.ts';
+import type { FactCategory } from '../../schemas/memory.ts';
 import { MAX_CONTEXT_CAREER_COUNT, type Message } from '../../schemas/messages.ts';
+import type { Plan } from '../../schemas/plans.ts';
 import { findCareers, type Catalog } from '../careers/catalog.ts';
+import { compareEducationLevels } from '../careers/education.ts';
 import { listNextRoles } from '../careers/nextRoles.ts';
-import { recommendCareers } from '../matching/recommendCareers.ts';
-import type { UserProfile } from '../matching/userProfile.ts';
-import { findMentionedCareers } from '../search/findMentionedCareers.ts';
-import { isRequestForAlternatives } from './detectIntent.ts';
-import type { Interpretation } from './interpretMessage.ts';
+import { getAnnualMedian } from '../careers/salary.ts';
+import { getMaxStrength, MIN_MATCH_STRENGTH } from '../matching/facts/topics.ts';
+import { requireEntry } from '../matching/matchingIndex.ts';
+import { recommendCareers, type RecommendationResult } from '../matching/recommendCareers.ts';
+import { buildUserProfile, type UserProfile } from '../matching/userProfile.ts';
+import { findMentionedCareers, findNamedCareers } from '../search/findMentionedCareers.ts';
+import type { SuggestionCriteria } from './detectIntent.ts';
+import { isQuestion, type Interpretation } from './interpretMessage.ts';
 import type { CareerRelation, ContextCareer } from './replyContext.ts';
 
+/** How far down the ranking a request's criteria are applied. */
+const CANDIDATE_COUNT = 60;
+/** The least annual median of a career that "pays well". */
+const MIN_HIGH_SALARY = 70_000;
+/** A new fact in one of these categories changes which careers are worth showing. */
+export const DIRECTION_CATEGORIES: FactCategory[] = ['interests', 'goals', 'skills'];
+const NEW_DIRECTION_CAREER_COUNT = 3;
+
 /** "Move up as a welder" and "move up from teller" name the starting role, not the goal. */
-const STARTING_ROLE_PATTERN = /\b(as an?|from|after)\b/i;
+const STARTING_ROLE_PATTERN = /\b(as an?|for an?|from|after|lead\W*$)/i;
+const GOAL_ROLE_PATTERN = /\b(up|advance|promoted|promotion|get) (to|into)\b/i;
+const DISCUSSED_ROLE_PATTERN = /\b((it|that|this) lead|from (there|that)|after that)\b/i;
+const CURRENT_ROLE_PATTERN = /\b((my|current) (job|role|one)|what i do|staying)\b/i;
 
 interface SelectionInput extends Interpretation {
   catalog: Catalog;
   counselor: CounselorRecord;
   profile: UserProfile;
+  criteria: SuggestionCriteria;
   messageText: string;
   /** Oldest first. */
   earlierReplies: Message[];
+  plan: Plan | null;
 }
 
 type SelectedCareer = Pick<ContextCareer, 'career' | 'relation'>;
@@ -41,69 +60,138 @@ function createSelection(careers: SelectedCareer[], blockingLimits: LimitName[] 
   return { careers: uniqueCareers.slice(0, MAX_CONTEXT_CAREER_COUNT), blockingLimits };
 }
 
-function selectRecommended(input: SelectionInput): Selection {
-  const { catalog, counselor, profile, topic, messageText, earlierReplies } = input;
-  const excludedIds = new Set(
-    isRequestForAlternatives(messageText) ? earlierReplies.flatMap((reply) => reply.careerIds) : [],
+function meetsCriteria(
+  { career, assessment }: RecommendationResult['recommendations'][number],
+  { criteria, profile, earlierReplies }: SelectionInput,
+): boolean {
+  const { maxEducationLevel, maxTrainingMonths, prefersHighSalary, excludesEarlierCareers } =
+    criteria;
+  if (
+    maxEducationLevel &&
+    compareEducationLevels(career.figures.educationLevel, maxEducationLevel) > 0
+  )
+    return false;
+  if (maxTrainingMonths !== null && assessment.trainingMonths > maxTrainingMonths) return false;
+  if (prefersHighSalary && (getAnnualMedian(career, profile.region) ?? 0) < MIN_HIGH_SALARY)
+    return false;
+  return (
+    !excludesEarlierCareers ||
+    earlierReplies.every(({ careerIds }) => !careerIds.includes(career.id))
   );
-  const topicCareers = topic ? findMentionedCareers(catalog.searchIndex, topic) : [];
+}
+
+/** Careers that match an interest in this message come before those that match only older facts. */
+function sortByStatedInterests(
+  { catalog, statedFacts }: SelectionInput,
+  careers: CareerRecord[],
+): CareerRecord[] {
+  const { interests } = buildUserProfile(catalog.matchingIndex, statedFacts);
+  const isMatch = (career: CareerRecord): boolean =>
+    getMaxStrength(interests, requireEntry(catalog.matchingIndex, career)) >= MIN_MATCH_STRENGTH;
+  return careers.toSorted((first, second) => Number(isMatch(second)) - Number(isMatch(first)));
+}
+
+function selectRecommended(input: SelectionInput): Selection {
+  const { catalog, counselor, profile, criteria } = input;
+  const topicCareers = findMentionedCareers(catalog.searchIndex, criteria.topic ?? '');
   const { recommendations, blockingLimits } = recommendCareers(catalog.matchingIndex, profile, {
-    limit: MAX_CONTEXT_CAREER_COUNT + excludedIds.size,
+    limit: CANDIDATE_COUNT,
     categories:
       topicCareers.length > 0
         ? topicCareers.map((career) => career.category)
         : counselor.categories,
   });
   const careers = recommendations
-    .map(({ career }) => career)
-    .filter(({ id }) => !excludedIds.has(id));
-  return createSelection(assignRelation('recommended', careers), blockingLimits);
+    .filter((recommendation) => meetsCriteria(recommendation, input))
+    .map(({ career }) => career);
+  return createSelection(
+    assignRelation('recommended', sortByStatedInterests(input, careers)),
+    blockingLimits,
+  );
 }
 
-function selectForAdvancement({
-  catalog,
-  profile,
-  requestedCareers,
-  messageText,
-}: SelectionInput): Selection {
-  const isStartingRoleNamed =
-    profile.currentJobTitle === null || STARTING_ROLE_PATTERN.test(messageText);
-  const startingRole = (isStartingRoleNamed && requestedCareers[0]) || profile.currentCareer;
-  if (!startingRole) return createSelection(assignRelation('requested', requestedCareers));
+/** The careers of the latest reply that had any, else the career of the plan under review. */
+function findDiscussedCareers({ catalog, earlierReplies, plan }: SelectionInput): CareerRecord[] {
+  const reply = earlierReplies.findLast(({ careerIds }) => careerIds.length > 0);
+  return reply
+    ? findCareers(catalog, reply.careerIds)
+    : findNamedCareers(catalog.searchIndex, plan?.title ?? '');
+}
+
+function findStartingRole(input: SelectionInput): CareerRecord | null {
+  const { profile, requestedCareers, messageText } = input;
+  const [namedCareer] = requestedCareers;
+  if (!namedCareer) {
+    const [discussedCareer] = DISCUSSED_ROLE_PATTERN.test(messageText)
+      ? findDiscussedCareers(input)
+      : [];
+    return discussedCareer ?? profile.currentCareer;
+  }
+  if (STARTING_ROLE_PATTERN.test(messageText)) return namedCareer;
+  const isGoal = profile.currentJobTitle !== null || GOAL_ROLE_PATTERN.test(messageText);
+  return isGoal ? profile.currentCareer : namedCareer;
+}
+
+function selectForAdvancement(input: SelectionInput): Selection {
+  const requested = assignRelation('requested', input.requestedCareers);
+  const startingRole = findStartingRole(input);
+  if (!startingRole) return createSelection(requested);
   return createSelection([
     ...assignRelation('current_role', [startingRole]),
-    ...assignRelation('requested', requestedCareers),
-    ...assignRelation('next_role', listNextRoles(catalog, startingRole)),
+    ...requested,
+    ...assignRelation('next_role', listNextRoles(input.catalog, startingRole)),
   ]);
+}
+
+/** A single career is compared with the one under discussion, else with the user's own. */
+function selectForComparison(
+  { profile, messageText }: SelectionInput,
+  subjects: SelectedCareer[],
+  discussed: SelectedCareer[],
+): Selection {
+  const currentRole = assignRelation(
+    'current_role',
+    profile.currentCareer ? [profile.currentCareer] : [],
+  );
+  if (CURRENT_ROLE_PATTERN.test(messageText)) return createSelection([...subjects, ...currentRole]);
+  if (subjects.length !== 1) return createSelection(subjects);
+  const { careers } = createSelection([...subjects, ...discussed, ...currentRole]);
+  return createSelection(careers.slice(0, 2));
+}
+
+/** A new interest, goal or skill brings in the careers that it points to. */
+function selectForOpenMessage(input: SelectionInput, discussed: SelectedCareer[]): Selection {
+  if (discussed.length === 0) return selectRecommended(input);
+  const hasNewDirection = input.statedFacts.some(({ category }) =>
+    DIRECTION_CATEGORIES.includes(category),
+  );
+  if (!hasNewDirection || isQuestion(input.messageText)) return createSelection(discussed);
+  const { careers, blockingLimits } = selectRecommended(input);
+  return createSelection(
+    [...careers.slice(0, NEW_DIRECTION_CAREER_COUNT), ...discussed],
+    blockingLimits,
+  );
 }
 
 /** Careers come from the message, else from the conversation, else from the user's facts. */
 export function selectContextCareers(input: SelectionInput): Selection {
-  const { catalog, profile, intent, requestedCareers, earlierReplies } = input;
-  const requested = assignRelation('requested', requestedCareers);
-  const discussedIds =
-    earlierReplies.findLast((reply) => reply.careerIds.length > 0)?.careerIds ?? [];
-  const discussed = assignRelation('discussed', findCareers(catalog, discussedIds));
+  const requested = assignRelation('requested', input.requestedCareers);
+  const discussed = assignRelation('discussed', findDiscussedCareers(input));
   const subjects = requested.length > 0 ? requested : discussed;
 
-  switch (intent) {
+  switch (input.intent) {
     case 'suggest_careers':
       return selectRecommended(input);
     case 'advise_advancement':
       return selectForAdvancement(input);
-    case 'compare_careers': {
-      if (subjects.length !== 1) return createSelection(subjects);
-      const currentRole = assignRelation(
-        'current_role',
-        profile.currentCareer ? [profile.currentCareer] : [],
-      );
-      const { careers } = createSelection([...subjects, ...discussed, ...currentRole]);
-      return createSelection(careers.slice(0, 2));
-    }
+    case 'compare_careers':
+      return selectForComparison(input, subjects, discussed);
     case 'assess_fit':
     case 'create_plan':
       return createSelection(subjects);
     case null:
-      return subjects.length > 0 ? createSelection(subjects) : selectRecommended(input);
+      return requested.length > 0
+        ? createSelection(requested)
+        : selectForOpenMessage(input, discussed);
   }
 }

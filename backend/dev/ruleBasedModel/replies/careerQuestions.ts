@@ -1,0 +1,152 @@
+import { normalizeRequest } from '../../../src/domain/replies/detectIntent.ts';
+import type { ContextCareer } from '../../../src/domain/replies/replyContext.ts';
+import { formatEntryRequirement, formatGrowth, formatMedian } from '../figures.ts';
+import { suggestNextStep } from '../nextSteps.ts';
+import type { OptionalText, ReplyDraft } from '../replyDraft.ts';
+import { listSubjects } from '../subjects.ts';
+import { findUnusedSentence, type Turn } from '../turn.ts';
+import { formatBullets, lowerCaseFirstLetter } from '../wording.ts';
+import * as answers from './careerAnswers.ts';
+import { askForCareer } from './clarification.ts';
+
+interface QuestionTopic {
+  pattern: RegExp;
+  describeCareer(subject: ContextCareer, turn: Turn): OptionalText[];
+  /** One line of an answer about several careers. */
+  summarizeCareer?(subject: ContextCareer, turn: Turn): string;
+}
+
+const WHICH_CAREER_QUESTION = 'Which career do you mean';
+const SAME_QUESTION_PATTERN = /^(ok )?(and|what about|how about)\b/;
+
+const OVERVIEW_TOPIC: QuestionTopic = {
+  pattern: /\b(tell me (more|about)|know about|more (about|info|detail)|good career|worth it)/,
+  describeCareer: answers.describeOverview,
+  summarizeCareer: ({ career }) => lowerCaseFirstLetter(career.summary),
+};
+
+/** Narrow patterns come before broad ones. */
+const QUESTION_TOPICS: QuestionTopic[] = [
+  {
+    pattern: /\b(ai|automat(ed|ion)|robots?|chatgpt|obsolete)\b(?! engineer)/,
+    describeCareer: answers.describeAiExposure,
+    summarizeCareer: answers.formatAiExposure,
+  },
+  {
+    pattern:
+      /\b(pays?|paid|paying|salar(y|ies)|wages?|earn\w*|income|money)\b|\b(what|wat|much) (\S+ ){1,5}makes?\b/,
+    describeCareer: answers.describeSalary,
+    summarizeCareer: formatMedian,
+  },
+  {
+    pattern:
+      /\b(outlook|demand|grow(th|ing)|openings|job (market|security)|prospects|future|dying|saturated|stable)\b/,
+    describeCareer: answers.describeOutlook,
+    summarizeCareer: formatGrowth,
+  },
+  { pattern: /\b(licen[sc]\w+|certif\w+|certs?)\b/, describeCareer: answers.describeLicense },
+  {
+    pattern: /\b(need|without|require) (\S+ ){0,3}(degree|college)\b/,
+    describeCareer: answers.describeDegree,
+    summarizeCareer: formatEntryRequirement,
+  },
+  {
+    pattern: /\b(skills?|need to be good at)\b/,
+    describeCareer: answers.describeSkills,
+    summarizeCareer: answers.formatSkills,
+  },
+  {
+    pattern:
+      /\b(stress\w*|hours|balance|remote\w*|from home|dangerous|(it|job) (hard|boring|fun)|downsides?|cons|worst part)\b/,
+    describeCareer: answers.describeConditions,
+  },
+  {
+    pattern: /\b((typical|normal|average|a|the) day|day[ -](to|in)|daily|it like)\b/,
+    describeCareer: answers.describeTypicalDay,
+  },
+  {
+    pattern:
+      /\b(becom(e|ing)|(get|break)(ting)? (in|into|hired|started)|start as|(want|wanna|how) (to )?be|how (long|many years)|(does|would) it take|do (i|you|u) need|degree|school(ing)? (for|do)|education|qualif\w+|requirements?|major|study|training)\b/,
+    describeCareer: answers.describeEntry,
+    summarizeCareer: formatEntryRequirement,
+  },
+  {
+    pattern: /\b(duties|responsibilit\w+|tasks)\b|\bwhat (do|does|would) (\S+ ){1,5}do\b/,
+    describeCareer: answers.describeDuties,
+    summarizeCareer: OVERVIEW_TOPIC.summarizeCareer,
+  },
+  {
+    pattern: /^(but )?why\b( (that|this|these|those|the|did you|do you|tho)\b|\W*$)/,
+    describeCareer: (subject, turn) => [
+      `**${subject.career.title}:** ${answers.describeReasons(subject, turn)}`,
+    ],
+    summarizeCareer: answers.describeReasons,
+  },
+  OVERVIEW_TOPIC,
+];
+
+/** One topic for each part of "the pay and the outlook". */
+function findTopics(text: string): QuestionTopic[] {
+  const topics = text
+    .split(/ and (?=how|what|is|do|the|outlook|pay)|\? /)
+    .flatMap((part) => QUESTION_TOPICS.find(({ pattern }) => pattern.test(part)) ?? []);
+  return [...new Set(topics)].slice(0, 2);
+}
+
+/** "What about plumbers?" and an answer to "Which career do you mean?" repeat the earlier question. */
+function findRepeatedTopics({ text, history, earlierReplies }: Turn): QuestionTopic[] {
+  const isRepeated =
+    SAME_QUESTION_PATTERN.test(text) ||
+    earlierReplies.at(-1)?.text.startsWith(WHICH_CAREER_QUESTION);
+  if (!isRepeated) return [];
+  return (
+    history
+      .filter(({ role }) => role === 'user')
+      .map((message) => findTopics(normalizeRequest(message.text)))
+      .findLast(({ length }) => length > 0) ?? []
+  );
+}
+
+function draftSummaries(
+  turn: Turn,
+  subjects: ContextCareer[],
+  topics: QuestionTopic[],
+): ReplyDraft {
+  const summarizers = topics.flatMap(({ summarizeCareer }) => summarizeCareer ?? []);
+  if (summarizers.length === 0) return askForCareer(turn, WHICH_CAREER_QUESTION, subjects);
+  const lines = subjects.map(
+    (subject) =>
+      `**${subject.career.title}:** ${summarizers.map((summarizeCareer) => summarizeCareer(subject, turn)).join(', ')}`,
+  );
+  return {
+    paragraphs: [
+      'Here’s each of them:',
+      formatBullets(lines),
+      findUnusedSentence(turn, 'Want me to compare them in full?') ||
+        'Name one and I’ll go deeper.',
+    ],
+  };
+}
+
+/** Null unless the message names a career or asks something about one. */
+export function draftCareerAnswer(turn: Turn): ReplyDraft | null {
+  const subjects = listSubjects(turn);
+  const [subject] = subjects;
+  // A title can contain a topic's word, as "licensed practical nurse" does.
+  const question = subjects.reduce(
+    (text, { career }) => text.replace(career.title.toLowerCase(), 'one'),
+    turn.text,
+  );
+  const fallbackTopics =
+    subject?.relation === 'requested' ? [findRepeatedTopics(turn), [OVERVIEW_TOPIC]] : [];
+  const topics = [findTopics(question), ...fallbackTopics].find(({ length }) => length > 0);
+  if (!topics) return null;
+  if (!subject) return askForCareer(turn, WHICH_CAREER_QUESTION, []);
+  if (subjects.length > 1) return draftSummaries(turn, subjects, topics);
+  return {
+    paragraphs: [
+      ...topics.flatMap((topic) => topic.describeCareer(subject, turn)),
+      suggestNextStep(turn, subject),
+    ],
+  };
+}

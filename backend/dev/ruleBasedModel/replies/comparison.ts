@@ -1,0 +1,99 @@
+import { getMedianDifference } from '../../../src/domain/careers/salary.ts';
+import type { ContextCareer } from '../../../src/domain/replies/replyContext.ts';
+import { describeEvidence, getFitScore, isFirstGuess } from '../cards.ts';
+import {
+  describeRegionCaveat,
+  formatEntryRequirement,
+  formatGrowth,
+  formatMedian,
+} from '../figures.ts';
+import { suggestNextStep } from '../nextSteps.ts';
+import type { OptionalText, ReplyDraft } from '../replyDraft.ts';
+import { listSubjects } from '../subjects.ts';
+import type { Turn } from '../turn.ts';
+import {
+  formatBullets,
+  formatName,
+  joinSentences,
+  joinWithAnd,
+  lowerCaseFirstLetter,
+} from '../wording.ts';
+
+const MAX_ADVANTAGE_COUNT = 2;
+
+function listComparedCareers(turn: Turn): ContextCareer[] {
+  if (turn.careers.length <= 2) return turn.careers;
+  const currentRole = turn.careers.filter(({ relation }) => relation === 'current_role');
+  return [...listSubjects(turn), ...currentRole];
+}
+
+function describeCareer(turn: Turn, subject: ContextCareer): string {
+  const entry =
+    subject.career === turn.profile.currentCareer
+      ? 'your current role'
+      : formatEntryRequirement(subject);
+  return `**${subject.career.title}:** ${formatMedian(subject)}, ${formatGrowth(subject, turn)}, ${entry}`;
+}
+
+/** Where `subject` beats `other`: "pays more and is growing faster". Empty when it does not. */
+function describeAdvantages(subject: ContextCareer, other: ContextCareer): string {
+  const advantages = [
+    (getMedianDifference(other.salary, subject.salary) ?? 0) > 0 && 'pays more',
+    subject.assessment.trainingMonths < other.assessment.trainingMonths && 'takes less training',
+    subject.career.figures.growthPercent > other.career.figures.growthPercent &&
+      'has the better outlook',
+  ].filter((advantage) => advantage !== false);
+  return joinWithAnd(advantages.slice(0, MAX_ADVANTAGE_COUNT));
+}
+
+/** Fewest broken limits first, then best fit, least training and highest salary. */
+function rankOptions(options: ContextCareer[]): ContextCareer[] {
+  return options.toSorted(
+    (first, second) =>
+      first.assessment.brokenLimits.length - second.assessment.brokenLimits.length ||
+      getFitScore(second) - getFitScore(first) ||
+      first.assessment.trainingMonths - second.assessment.trainingMonths ||
+      (getMedianDifference(first.salary, second.salary) ?? 0),
+  );
+}
+
+function describeTradeOff(best: ContextCareer, alternative: ContextCareer): OptionalText {
+  const { brokenLimits, isDisliked, mainGap } = best.assessment;
+  const drawback = brokenLimits[0]?.description ?? (isDisliked && mainGap);
+  if (drawback) return `One catch: ${lowerCaseFirstLetter(drawback)}`;
+  if (alternative.assessment.brokenLimits.length > 0)
+    return `${alternative.career.title} breaks a limit you set.`;
+  const advantages = describeAdvantages(alternative, best);
+  return advantages && `The trade-off is that ${formatName(alternative)} ${advantages}.`;
+}
+
+export function draftComparison(turn: Turn): ReplyDraft {
+  const subjects = listComparedCareers(turn);
+  const isCurrent = ({ career }: ContextCareer): boolean => career === turn.profile.currentCareer;
+  const [best, alternative] = [
+    ...rankOptions(subjects.filter((subject) => !isCurrent(subject))),
+    ...subjects.filter(isCurrent),
+  ];
+  if (!best) return { paragraphs: ['Which careers should I compare? Name two or three.'] };
+  if (!alternative)
+    return {
+      paragraphs: [
+        `I found ${formatName(best)}, but no second career. Which one should I compare it with?`,
+      ],
+    };
+  const advantages = describeAdvantages(best, alternative);
+  return {
+    paragraphs: [
+      'Here they are side by side:',
+      formatBullets(subjects.map((subject) => describeCareer(turn, subject))),
+      joinSentences(
+        `${isFirstGuess(best) ? 'On the figures alone, I’d' : 'I’d'} look at ${formatName(best)} first.`,
+        describeEvidence(turn, best) ||
+          (advantages && `Next to ${formatName(alternative)}, it ${advantages}.`),
+        describeTradeOff(best, alternative),
+        describeRegionCaveat(turn),
+      ),
+      suggestNextStep(turn, best),
+    ],
+  };
+}
