@@ -19,18 +19,19 @@ const AMBIGUOUS_KEYS = createKeySet(`
   chemistry, cleaner, coaching, communications, cook, cooking, copilot, corrections, design,
   doctor’s office, drafting, driver, ea, ee, electrical, factory, fashion, fast food, film,
   finance, first officer, fitness, front desk, gc, geography, gm, gp, grocery store, history,
-  hospice, hr, it, java, jd, joiner, landlord, last mile, law, long haul, management, mason,
-  massage, mathematics, mis, modeling, money management, mover, music, nonprofit, np,
-  nursing home, orderly, ot, para, payroll, philosophy, physics, pm, police, porter, post office,
-  potter, pr, pt, public transit, public transportation, python, rd, retail, rn, rt, sales,
-  science, server, shrink, solar, sql, staffing, statistics, summer camp, surgery, ta, tailor,
-  tech, technology, therapy, trade school, urgent care, wiring, writing, x-ray
+  hospice, hr, it, it career, it job, it management, it support, java, jd, joiner, landlord,
+  last mile, law, long haul, management, manual labor, mason, massage, mathematics, mis, modeling,
+  money management, mover, music, nonprofit, np, nursing home, office work, orderly, ot, para,
+  payroll, philosophy, physics, pm, police, porter, post office, potter, pr, pt, public transit,
+  public transportation, python, rd, retail, rn, rt, sales, science, server, shrink, solar, sql,
+  staffing, statistics, summer camp, surgery, ta, tailor, tech, technology, therapy, trade school,
+  urgent care, wiring, writing, x-ray
 `);
 
 /** "What about …?" with one of these asks about the career that is already under discussion. */
 const FOLLOW_UP_TOPIC_KEYS = createKeySet(`
   ai, daycare, dental, education, insurance, life insurance, math, mba, md, medical,
-  mental health, pa, software
+  mental health, pa, security, software
 `);
 
 export function isFollowUpTopic(key: string): boolean {

@@ -10,6 +10,7 @@ import {
   hasTopicCue,
   isJobCondition,
   isOtherPerson,
+  isUsedAsVerb,
 } from './mentionContext.ts';
 import type { Phrase } from './phraseIndex.ts';
 import type { SearchIndex } from './searchIndex.ts';
@@ -31,7 +32,7 @@ function isOnetMention({ phrase, key, typedWords, context }: PhraseOccurrence): 
   if (EVERYDAY_NOUNS.has(phrase.keywords.at(-1) ?? ''))
     return typedWords.length > 1 && hasGoalCue(context);
   const isDistinctive = typedWords.length > 1 || PROFESSION_ENDING_PATTERN.test(key);
-  return isDistinctive ? !isOtherPerson(context) : hasTitleCue(context);
+  return isDistinctive ? !isOtherPerson(context) : hasGoalCue(context);
 }
 
 function hasCue({ phrase, key, context }: PhraseOccurrence): boolean {
@@ -51,9 +52,10 @@ function getCertainty(occurrence: PhraseOccurrence, isAllCapitals: boolean): Cer
   if (isOnetSource(source)) return isOnetMention(occurrence) ? 'certain' : 'none';
 
   const isAbbreviation =
-    CASE_SENSITIVE_ABBREVIATIONS.has(typedWords.join('')) && (isWholeMessage || !isAllCapitals);
+    CASE_SENSITIVE_ABBREVIATIONS.has(typedWords[0] ?? '') && (isWholeMessage || !isAllCapitals);
   if (isStopWord(key) && !isAbbreviation) return 'none';
   if (isWholeMessage || hasCue(occurrence)) return 'certain';
+  if (isTitleSource(source) && typedWords.length === 1 && isUsedAsVerb(context)) return 'none';
   if (isTitleSource(source) ? isOtherPerson(context) : isJobCondition(context)) return 'none';
   return isAmbiguousPhrase(key) && !isAbbreviation ? 'possible' : 'certain';
 }

@@ -87,8 +87,8 @@ function findLongestSpan(
     const phrase = index.phrasesByKey.get(key);
     // Keys have no spaces, so a final stop word would make "contract or" into "contractor".
     if (!phrase || (offset > 0 && isStopWord(lowerCaseText))) continue;
-    // "Nurse, teacher" is two careers, but an imported career's own title can contain commas.
-    if (hasComma && phrase.meanings[0].source !== 'title') continue;
+    // "Nurse, midwife" is two careers, but an imported career's own title can contain commas.
+    if (hasComma && !phrase.meanings[0].career.title.includes(',')) continue;
     longestSpan = { phrase, key, startIndex, endIndex: startIndex + offset + 1 };
   }
   return longestSpan;

@@ -7,7 +7,7 @@ export interface WeightedTerm extends QueryTerm {
   weight: number;
 }
 
-export interface PhraseMatch {
+interface PhraseMatch {
   /** The share of the query that the phrase contains. */
   queryCoverage: number;
   /** The share of the phrase that the query contains. */

@@ -12,11 +12,12 @@ function startsWithAny(...patterns: string[]): RegExp {
   return new RegExp(`^(?:${patterns.join('|')})(?: |$)`);
 }
 
-const BEFORE_GOAL_PATTERN = endsWithAny('becom(?:e|ing)(?: an?)?', '(?:career|job|work) as an?');
-const BEFORE_TITLE_PATTERN = endsWithAny(
-  '(?:be|being|as|am|im) an?',
+const BEFORE_GOAL_PATTERN = endsWithAny(
+  'becom(?:e|ing)(?: an?)?',
+  '(?:(?:to|wanna|i) be|(?:career|job|work) as) an?',
   '(?:what|much) (?:does|do|can|would) an?',
 );
+const BEFORE_TITLE_PATTERN = endsWithAny('(?:be|being|as|am|im) an?');
 const BEFORE_CHOICE_PATTERN = endsWithAny(
   '(?:compare|between|vs|versus|i fit|fit for|plan for)(?: an?)?',
   'compare .+ (?:and|with|to)(?: an?)?',
@@ -48,6 +49,7 @@ const BEFORE_REQUIREMENT_PATTERN = endsWithAny(
   '(?:needs?|requires?|involves?|includes?|without)(?: an?| any| to know)?',
   'come with|lot of|much|bad at',
 );
+const AFTER_VERB_PATTERN = startsWithAny('me|my|them');
 const AFTER_BENEFIT_PATTERN = startsWithAny('benefits|coverage|costs');
 
 /** "Become a …". */
@@ -83,4 +85,9 @@ export function isOtherPerson({ before }: MentionContext): boolean {
 /** "Does it involve coding?" asks about the career that is already under discussion. */
 export function isJobCondition({ before, after }: MentionContext): boolean {
   return BEFORE_REQUIREMENT_PATTERN.test(before) || AFTER_BENEFIT_PATTERN.test(after);
+}
+
+/** "Don't judge me". */
+export function isUsedAsVerb({ after }: MentionContext): boolean {
+  return AFTER_VERB_PATTERN.test(after);
 }

@@ -1,4 +1,4 @@
-import type { SearchResult } from 'minisearch';
+import type { SearchOptions, SearchResult } from 'minisearch';
 import { splitWords } from '../text/terms.ts';
 import { isOnetSource } from './careerPhrases.ts';
 import { findPhrase, type SearchIndex } from './searchIndex.ts';
@@ -8,12 +8,12 @@ import { getWordRoot, isKeyword, normalizeWord } from './words.ts';
 
 const MAX_WORD_COUNT = 8;
 const MIN_WORD_LENGTH = 2;
-const MIN_UNAMBIGUOUS_WORD_LENGTH = 5;
+const MAX_SHORT_PREFIX_LENGTH = 4;
 
-const COMPLETION_SIMILARITY = 1;
 const TYPO_SIMILARITY = 0.85;
 const SYNONYM_SIMILARITY = 0.8;
 const SAME_ROOT_SIMILARITY = 0.75;
+/** "Carpenter" for "car". The completion of a partial word counts as much as the word itself. */
 const WHOLE_WORD_COMPLETION_SIMILARITY = 0.5;
 
 /** One word of a query. */
@@ -24,80 +24,70 @@ export interface QueryTerm {
   documentScores: Map<number, number>;
 }
 
-type SimilarityFunction = (keyword: string) => number;
-
 /** False for a word that is probably still being typed: "nu", or "tea" despite "Tea blender". */
 function isWholeWord(index: SearchIndex, word: string): boolean {
-  if (word.length <= MIN_WORD_LENGTH) return false;
-  const phrases = index.phrasesByKeyword.get(word) ?? [];
-  return phrases.some(
-    ({ meanings }) =>
-      word.length >= MIN_UNAMBIGUOUS_WORD_LENGTH || !isOnetSource(meanings[0].source),
+  const phrases = index.phrasesByKeyword.get(word);
+  if (!phrases || word.length <= MIN_WORD_LENGTH) return false;
+  return (
+    word.length > MAX_SHORT_PREFIX_LENGTH ||
+    phrases.some(({ meanings }) => !isOnetSource(meanings[0].source))
   );
 }
 
-/** True while the first word of a query is still being typed. */
+/** True when the whole query is the first few letters of a word. */
 export function isPrefixQuery(index: SearchIndex, query: string): boolean {
   const [word = '', ...otherWords] = splitWords(query);
   return (
     otherWords.length === 0 &&
-    word.length < MIN_UNAMBIGUOUS_WORD_LENGTH &&
+    word.length <= MAX_SHORT_PREFIX_LENGTH &&
     !isWholeWord(index, normalizeWord(word))
   );
 }
 
-function searchDocuments(
-  index: SearchIndex,
-  text: string,
-  isPrefix: boolean,
-  getSimilarity: SimilarityFunction,
-): SearchResult[] {
-  return index.documents.search(text, {
-    prefix: isPrefix,
-    boostDocument: (_id, keyword) => getSimilarity(keyword),
-  });
-}
-
-function buildTerm(results: SearchResult[], getSimilarity: SimilarityFunction): QueryTerm {
-  const keywords = new Set(results.flatMap((result) => result.terms));
-  const documentScores = new Map<number, number>();
-  for (const { id, score } of results) {
-    documentScores.set(id, (documentScores.get(id) ?? 0) + score);
+function buildTerm(results: SearchResult[], getSimilarity: (keyword: string) => number): QueryTerm {
+  const term: QueryTerm = { similarities: new Map(), documentScores: new Map() };
+  for (const { id, score, terms: keywords } of results) {
+    term.documentScores.set(id, (term.documentScores.get(id) ?? 0) + score);
+    for (const keyword of keywords) {
+      if (!term.similarities.has(keyword)) term.similarities.set(keyword, getSimilarity(keyword));
+    }
   }
-  return {
-    similarities: new Map([...keywords].map((keyword) => [keyword, getSimilarity(keyword)])),
-    documentScores,
-  };
+  return term;
 }
 
-function matchWord(index: SearchIndex, typedWord: string): QueryTerm {
+function matchWord(index: SearchIndex, typedWord: string, isLastWord: boolean): QueryTerm {
   const word = normalizeWord(typedWord);
   const root = getWordRoot(word);
   const synonyms = getSynonyms(word);
   const isPartialWord = synonyms.length === 0 && !isWholeWord(index, word);
 
   function getSimilarity(keyword: string): number {
-    if (keyword === word) return 1;
-    if (isPartialWord && keyword.startsWith(typedWord)) return COMPLETION_SIMILARITY;
+    if (keyword === word || (isPartialWord && keyword.startsWith(typedWord))) return 1;
     if (synonyms.includes(keyword)) return SYNONYM_SIMILARITY;
     if (getWordRoot(keyword) === root) return SAME_ROOT_SIMILARITY;
     return keyword.startsWith(typedWord) ? WHOLE_WORD_COMPLETION_SIMILARITY : 0;
   }
 
+  const options: SearchOptions = { boostDocument: (_id, keyword) => getSimilarity(keyword) };
+  // Two letters start hundreds of keywords, so they are completed only while they are being typed.
+  const rootOptions: SearchOptions =
+    typedWord.length > MIN_WORD_LENGTH
+      ? { prefix: true }
+      : { prefix: isLastWord, fields: ['phrases'] };
+  const rootResults = index.documents.search(root, { ...options, ...rootOptions });
   const synonymResults = synonyms
     .filter((synonym) => !synonym.startsWith(root))
-    .flatMap((synonym) => searchDocuments(index, synonym, false, getSimilarity));
-  const rootResults = searchDocuments(index, root, true, getSimilarity);
+    .flatMap((synonym) => index.documents.search(synonym, options));
   return buildTerm([...rootResults, ...synonymResults], getSimilarity);
 }
 
-function parseWord(index: SearchIndex, typedWord: string): QueryTerm[] {
-  const term = matchWord(index, typedWord);
+function parseWord(index: SearchIndex, typedWord: string, isLastWord: boolean): QueryTerm[] {
+  const term = matchWord(index, typedWord, isLastWord);
   if (term.similarities.size > 0) return [term];
 
   const corrections = findCorrections(index, normalizeWord(typedWord));
   const parts = corrections.length > 0 ? [] : splitCompoundWord(index, typedWord);
-  if (parts.length > 0) return parts.map((part) => matchWord(index, part));
+  if (parts.length > 0) return parts.map((part) => matchWord(index, part, isLastWord));
   const results = corrections.flatMap((correction) => index.documents.search(correction));
   return [buildTerm(results, () => TYPO_SIMILARITY)];
 }
@@ -111,6 +101,8 @@ function getQueryWords(index: SearchIndex, query: string): string[] {
 }
 
 export function parseQuery(index: SearchIndex, query: string): QueryTerm[] {
-  const words = getQueryWords(index, query).filter((word) => word.length >= MIN_WORD_LENGTH);
-  return [...new Set(words)].slice(0, MAX_WORD_COUNT).flatMap((word) => parseWord(index, word));
+  const words = [...new Set(getQueryWords(index, query))]
+    .filter((word) => word.length >= MIN_WORD_LENGTH)
+    .slice(0, MAX_WORD_COUNT);
+  return words.flatMap((word) => parseWord(index, word, word === words.at(-1)));
 }

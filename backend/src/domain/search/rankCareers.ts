@@ -27,6 +27,7 @@ const EXACT_MATCH_BONUSES: Record<PhraseSource, number> = {
 };
 /** Added for the career that a bundled title or field term means first: "coder", "nursing". */
 const PRIMARY_MEANING_BONUS = 0.3;
+/** Applies to every career of a phrase except its most likely one. */
 const SECONDARY_MEANING_WEIGHT = 0.9;
 /** The share of a phrase's score that depends on the query containing all of the phrase. */
 const PHRASE_COVERAGE_WEIGHT = 0.5;
@@ -36,11 +37,12 @@ const PREFIX_ONET_WEIGHT = 0.5;
 const OWN_TITLE_WEIGHT = 0.25;
 const TERM_PRESENCE_WEIGHT = 0.25;
 const BM25_WEIGHT = 0.5;
+/** Added for each tenfold of employment. */
 const POPULARITY_WEIGHT = 0.1;
 
 type CareerScores = Map<CareerRecord, number>;
 
-export interface RankedCareer {
+interface RankedCareer {
   career: CareerRecord;
   /** How well the career's closest phrase matches the query, from 0 to 1. */
   phraseScore: number;

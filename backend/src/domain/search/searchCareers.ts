@@ -2,8 +2,8 @@ import type { CareerRecord } from '../../schemas/catalog.ts';
 import { rankCareers } from './rankCareers.ts';
 import type { SearchIndex } from './searchIndex.ts';
 
-/** The share of the best relevance that a result needs. The first screen tolerates less. */
-const MIN_LEADING_RELEVANCE_SHARE = 0.45;
+/** The share of the best relevance that a result needs. The first results need a smaller one. */
+const MIN_LEADING_RELEVANCE_SHARE = 0.4;
 const MIN_TRAILING_RELEVANCE_SHARE = 0.62;
 const LEADING_RESULT_COUNT = 8;
 
