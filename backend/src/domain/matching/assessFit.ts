@@ -16,7 +16,7 @@ import type { UserProfile } from './userProfile.ts';
 export interface FitAssessment extends FitBreakdown {
   /** A whole number from 0 to 100; 50 when nothing is known. */
   estimatedScore: number;
-  /** One to three short phrases. They are about the job market when no fact speaks for the career. */
+  /** One to three short phrases; about the job market when no fact speaks for the career. */
   reasons: string[];
   brokenLimits: BrokenLimit[];
   isDisliked: boolean;

@@ -29,7 +29,7 @@ const SCHOOL_TEACHER_PATTERN = /^25-20(?!11)/;
 const PILOT_PATTERN = /^53-201/;
 const PHYSICIAN_PATTERN = /^29-12[1-4]/;
 const ADVANCED_NURSE_PATTERN = /^(?:29-11[567]1|29-1141\.0[24]|25-1072)/;
-/** School teachers, physicians, lawyers, counselors, social workers, hair care and pilots. */
+/** Teachers, physicians, lawyers, counselors, social workers, hair care and pilots. */
 const SHARED_PROGRAM_PATTERN = /^(?:25-20(?!11)|29-12(?=[1-4])|23-10|21-101|21-102|39-501|53-201)/;
 /** Health practitioners and support, psychologists, counselors, fire, funeral, beauty and trades. */
 const MANDATORY_PROGRAM_PATTERN =

@@ -9,7 +9,7 @@ import type { Training } from './training.ts';
 import type { UserProfile } from './userProfile.ts';
 
 /** Each from 0 to 1, or null when no fact bears on the factor. */
-export type FactorScores = Record<FitFactor['name'], number | null>;
+type FactorScores = Record<FitFactor['name'], number | null>;
 
 const INTERESTS_WEIGHT = 6;
 const EXPERIENCE_WEIGHT = 3;

@@ -2,19 +2,20 @@ import { interestTypeSchema } from '../../schemas/careerEnums.ts';
 import type { CareerRecord } from '../../schemas/catalog.ts';
 import { scaleBetween } from './scores.ts';
 
+type ElementKind = 'area' | 'knowledge' | 'skill' | 'style';
+
 /**
  * A property that careers have to some degree. `area`, `knowledge`, `skill` and `style` take an
  * O*NET element name, `high` and `low` an interest type, `code` a prefix of the O*NET-SOC code,
  * and `term` a phrase of the careers' own text.
  */
-export type Feature =
-  | `${'area' | 'knowledge' | 'skill' | 'style' | 'high' | 'low' | 'category' | 'code' | 'term'}:${string}`
-  | 'deskWork';
+type Feature =
+  `${ElementKind | 'high' | 'low' | 'category' | 'code' | 'term'}:${string}` | 'deskWork';
 
 export type FeatureWeights = Partial<Record<Feature, number>>;
 
 /** A feature with its strength in one career, from 0 to 1. */
-export type FeatureStrength = [Feature, number];
+type FeatureStrength = [Feature, number];
 
 export interface Posting {
   careerIndex: number;
@@ -31,10 +32,7 @@ const LOW_INTEREST_SCORE = 20;
 const MIDDLE_INTEREST_SCORE = 45;
 const HIGH_INTEREST_SCORE = 85;
 
-export function listElementFeatures(
-  kind: 'area' | 'knowledge' | 'skill' | 'style',
-  names: string[],
-): FeatureStrength[] {
+export function listElementFeatures(kind: ElementKind, names: string[]): FeatureStrength[] {
   return names.map((name, rank) => [`${kind}:${name}`, 1 - rank * ELEMENT_RANK_DECAY]);
 }
 

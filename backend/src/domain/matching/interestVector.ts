@@ -19,7 +19,7 @@ export function computeInterestBaseline(careers: CareerRecord[]): number[] {
   );
 }
 
-/** The six scores minus `baseline`, centered and scaled to length 1. Null when they are all equal. */
+/** The six scores minus `baseline`, centered and scaled to length 1. Null when all are equal. */
 export function createInterestVector(
   scores: InterestScores,
   baseline: number[] = [],

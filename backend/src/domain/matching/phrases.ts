@@ -7,8 +7,8 @@ const MAX_PHRASE_TERM_COUNT = 4;
 const UNSTEMMED_WORDS = createWordSet(`
   accountability accountable activism activities activity animation animator anime busy
   communicating communication communications communicator doctorate engine engines experience
-  experienced experiences hospitality market markets news officer organic patients personality physics
-  plant polite secure trains
+  experienced experiences hospitality market markets news officer organic patients personality
+  physics plant polite secure trains
 `);
 
 /** Like `extractTerms`, but keeps `UNSTEMMED_WORDS` whole. */
@@ -25,14 +25,17 @@ export function getTopicKey(phrase: string): string {
 /** The entries of the longest phrases in `terms` that do not overlap, from left to right. */
 export function findPhrases<Entry>(entriesByKey: Map<string, Entry>, terms: string[]): Entry[] {
   const entries: Entry[] = [];
-  for (let start = 0; start < terms.length; start += 1) {
-    for (let end = Math.min(terms.length, start + MAX_PHRASE_TERM_COUNT); end > start; end -= 1) {
-      const entry = entriesByKey.get(terms.slice(start, end).join(' '));
-      if (entry === undefined) continue;
-      entries.push(entry);
-      start = end - 1;
-      break;
+  let start = 0;
+  while (start < terms.length) {
+    let longest: { entry: Entry; termCount: number } | null = null;
+    let key = '';
+    for (const [offset, term] of terms.slice(start, start + MAX_PHRASE_TERM_COUNT).entries()) {
+      key = offset === 0 ? term : `${key} ${term}`;
+      const entry = entriesByKey.get(key);
+      if (entry !== undefined) longest = { entry, termCount: offset + 1 };
     }
+    if (longest) entries.push(longest.entry);
+    start += longest?.termCount ?? 1;
   }
   return entries;
 }

@@ -38,7 +38,7 @@ function isSuggestible(profile: UserProfile, entry: CareerEntry): boolean {
   );
 }
 
-/** Each limit that is the only obstacle to some career, else the limits that every career breaks. */
+/** Each limit that is the only obstacle to some career, else those that every career breaks. */
 function findBlockingLimits(brokenLimitsByCareer: LimitName[][]): LimitName[] {
   const minCount = Math.min(...brokenLimitsByCareer.map(({ length }) => length));
   return limitNameSchema.options.filter((name) =>

@@ -1,7 +1,7 @@
 import type { Topic } from './facts/topics.ts';
 import type { CareerEntry } from './matchingIndex.ts';
 
-export interface Candidate {
+interface Candidate {
   entry: CareerEntry;
   rankScore: number;
   /** The interest that the career matches best. */

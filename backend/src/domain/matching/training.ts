@@ -1,5 +1,4 @@
 import type { EducationLevel, TrainingLevel } from '../../schemas/careerEnums.ts';
-import { compareEducationLevels } from '../careers/education.ts';
 import type { Program } from './entryRequirements.ts';
 import { isOwnProgram } from './facts/studies.ts';
 import { getMaxStrength } from './facts/topics.ts';

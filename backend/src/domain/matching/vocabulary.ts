@@ -24,7 +24,7 @@ export interface Phrase {
 /** What the words of a fact say about each career. Every map is keyed by `getTopicKey`. */
 export interface Vocabulary {
   interests: Map<string, Phrase>;
-  /** `interests` and the careers' skills, which would misread a goal such as "work-life balance". */
+  /** `interests` and the careers' skills, which would misread the goal "work-life balance". */
   skills: Map<string, Phrase>;
   traits: Map<string, Phrase>;
   /** Single words of longer phrases: "coffee" from "making coffee". */

@@ -1,7 +1,7 @@
 import type { Topic } from './facts/topics.ts';
 
 const MAX_LISTED_LABEL_COUNT = 3;
-/** A vowel sound: "electrician", "RN" and "HR manager", but not "UX designer" or "utility worker". */
+/** A vowel sound: "electrician" and "RN", but not "UX designer" or "utility worker". */
 const VOWEL_SOUND_PATTERN =
   /^(?:[aeio]|u(?!ni|ti|se|x|i)|x-|[AEFHILMNORSX][A-Z]|(?:rn|lpn|hr|hvac)\b)/;
 

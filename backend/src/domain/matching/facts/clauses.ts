@@ -1,5 +1,6 @@
 import type { FactCategory, FactContent } from '../../../schemas/memory.ts';
 import { parseSentiment } from '../../memory/sentiment.ts';
+import { anyOf } from '../../money/anyOf.ts';
 import { collapseWhitespace } from '../../text/text.ts';
 
 /** `weakness` is "bad at math"; `neutral` is "doesn't mind blood" or "no experience in sales". */
@@ -15,33 +16,78 @@ export interface Clause {
 
 const SEPARATOR_PATTERN =
   /[,;] ?|\. | (?:and|or|but) | (?=(?:without|with no|instead of|rather than) )/i;
-const CAREER_CHANGE_PATTERN =
-  /\b(?:(?:switch|mov|transition|chang|pivot)\w{0,3} (?:careers? )?(?:away )?(?:from|out of)|leave|quit) (.{1,60}?) (?:to|into|for|and) /i;
-/** The user's own family, which must not read as an interest in working with children. */
-const FAMILY_PATTERN =
-  /\b(?:(?:my|her|his|their|our|has|have|raising|time (?:with|for)|home with|provide for|two|three|four|\d) (?:the |own |young |little |small )?(?:kids?|child(?:ren)?|bab(?:y|ies)|toddlers?|teens?)|(?:afford|needs?|find|pay for) childcare)\b/gi;
-/** "Dislikes her manager" is not about management, nor "protect my health" about healthcare. */
-const CIRCUMSTANCE_PATTERN =
-  /\b(?:my|her|his|their|current) (?:current |mental |physical )?(?:managers?|supervisors?|teachers?|health)\b/gi;
-const FILLER_PATTERN =
-  /^(?:(?:and|but|i|i['’]m|i['’]d|is|am|has|have|also|really|very|much|would (?:like|love)|wants?|hopes?|plans? to|needs?|to|a|an) )+/i;
 
+const CAREER_CHANGE = anyOf(
+  String.raw`(?:switch|mov|transition|chang|pivot)\w{0,3} (?:careers? )?(?:away )?(?:from|out of)`,
+  'leave|quit',
+);
+/** Captures "teaching" in "switch from teaching to tech". */
+const CAREER_CHANGE_PATTERN = new RegExp(
+  `\\b${CAREER_CHANGE} (.{1,60}?) (?:to|into|for|and) `,
+  'i',
+);
+
+const OWN_CHILDREN =
+  anyOf(
+    'my|her|his|their|our|has|have|raising|raised',
+    'time (?:with|for)|home with|provide for',
+    'two|three|four|\\d',
+  ) + ' (?:the |own |young |little |small )?(?:kids?|child(?:ren)?|bab(?:y|ies)|toddlers?|teens?)';
+/** The user's own life: "my kids" is not about childcare, nor "her manager" about management. */
+const CIRCUMSTANCE_PATTERN = new RegExp(
+  `\\b${anyOf(
+    OWN_CHILDREN,
+    '(?:afford|needs?|find|pay for) childcare',
+    '(?:my|her|his|their|current) (?:managers?|supervisors?|teachers?)',
+    '(?:my|her|his|their) (?:mental |physical )?health',
+  )}\\b`,
+  'gi',
+);
+
+const FILLER_PATTERN = new RegExp(
+  `^(?:${anyOf("and|but|i|i['’]m|i['’]d|is|am|has|have|also|really|very|much", 'would (?:like|love)|wants?|hopes?|plans? to|needs?|to|an?')} )+`,
+  'i',
+);
+
+function createLeadPattern(...phrases: string[]): RegExp {
+  return new RegExp(`^${anyOf(...phrases)} `, 'i');
+}
+
+const DOES_NOT = "do(?:es)?(?:n['’]?t| not)";
 const STANCE_PATTERNS: [Stance, RegExp][] = [
   [
     'neutral',
-    /^(?:do(?:es)?(?:n['’]?t| not) (?:mind|know|have|care)|not (?:afraid|scared|sure|bothered)|no (?:experience|background|problem)|never (?:worked|studied|tried)|dropped out)\b/i,
+    createLeadPattern(
+      `${DOES_NOT} (?:mind|know|have|care)`,
+      'not (?:afraid|scared|sure|bothered)',
+      'no (?:experience|background|problem)',
+      'never (?:worked|studied|tried)|dropped out',
+    ),
   ],
   [
     'weakness',
-    /^(?:(?:bad|terrible|poor|weak|not (?:very |so |that )?(?:good|great|strong)) (?:at|with|in)|struggles? (?:with|in)) /i,
+    createLeadPattern(
+      '(?:bad|terrible|poor|weak|not (?:very |so |that )?(?:good|great|strong)) (?:at|with|in)',
+      'struggles? (?:with|in)',
+    ),
   ],
   [
     'dislike',
-    /^(?:do(?:es)?(?:n['’]?t| not) want|never wants?|no longer wants?|with no|without|instead of|rather than|avoids?|leave|quit|stop|(?:get|stay) (?:out of|away from)|(?:tired|sick|afraid|scared) of|(?:burn(?:ed|t) out|bored) (?:on|of|from|in|by|with)|allergic to|squeamish (?:about|around)) /i,
+    createLeadPattern(
+      `(?:${DOES_NOT}|never|no longer) wants?`,
+      'with no|without|instead of|rather than',
+      'avoids?|leave|quit|stop|(?:get|stay) (?:out of|away from)',
+      '(?:tired|sick|afraid|scared) of|allergic to|squeamish (?:about|around)',
+      '(?:burn(?:ed|t) out|bored) (?:on|of|from|in|by|with)',
+    ),
   ],
   [
     'positive',
-    /^(?:(?:good|great|skilled|experienced|proficient|fluent|strong|excels) (?:at|with|in)|(?:passionate|curious|cares?) about|fascinated by|interest in|into|prefers?|knows?|considering|dreams of) /i,
+    createLeadPattern(
+      '(?:good|great|skilled|experienced|proficient|fluent|strong|excels) (?:at|with|in)',
+      '(?:passionate|curious|cares?) about|fascinated by|interest in|into',
+      'prefers?|knows?|considering|dreams of',
+    ),
   ],
 ];
 /** A dislike among interests and goals ("not sales"), but a mere absence elsewhere ("no CDL"). */
@@ -72,9 +118,7 @@ function parseClause(
 
 /** A clause without a verb of its own continues the stance of the one before it. */
 export function splitFact(fact: FactContent): Clause[] {
-  const texts = collapseWhitespace(fact.text)
-    .replace(FAMILY_PATTERN, 'them')
-    .replace(CIRCUMSTANCE_PATTERN, 'that')
+  const texts = collapseWhitespace(fact.text.replace(CIRCUMSTANCE_PATTERN, ''))
     .replace(CAREER_CHANGE_PATTERN, ', leave $1, interested in ')
     .replace(/[.!]$/, '')
     .split(SEPARATOR_PATTERN);

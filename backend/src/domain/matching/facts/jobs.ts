@@ -13,7 +13,7 @@ export interface Job extends Topic {
 }
 
 /** Resolving a title can need a full-text search, so only the longest past jobs are resolved. */
-const MAX_PAST_JOB_COUNT = 6;
+const MAX_PAST_JOB_COUNT = 5;
 
 const DURATION_PATTERN = new RegExp(`(?:for )?${DURATION}`, 'i');
 const TITLE_PREFIX_PATTERN =

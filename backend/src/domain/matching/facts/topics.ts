@@ -42,26 +42,32 @@ export function getMaxStrength(topics: Topic[], entry: CareerEntry): number {
   return maxStrength;
 }
 
-/** Weighs the three strongest topics only, so a user with many interests does not fit everything. */
+/** Only a career's three strongest topics count, so that many interests do not fit everything. */
 export function combineTopics(topics: Topic[], careerCount: number): TopicMatch {
-  const strengths = new Float32Array(careerCount);
+  const firsts = new Float32Array(careerCount);
+  const seconds = new Float32Array(careerCount);
+  const thirds = new Float32Array(careerCount);
   const leadingTopics = new Array<Topic | null>(careerCount).fill(null);
-  for (let careerIndex = 0; careerIndex < careerCount; careerIndex += 1) {
-    let first = 0;
-    let second = 0;
-    let third = 0;
-    for (const topic of topics) {
+  for (const topic of topics) {
+    for (let careerIndex = 0; careerIndex < careerCount; careerIndex += 1) {
       const strength = topic.strengths[careerIndex] ?? 0;
-      if (strength <= third) continue;
-      if (strength > Math.max(first, MIN_MATCH_STRENGTH)) leadingTopics[careerIndex] = topic;
-      third = Math.min(second, strength);
-      second = Math.max(second, Math.min(first, strength));
-      first = Math.max(first, strength);
+      if (strength === 0 || strength <= (thirds[careerIndex] ?? 0)) continue;
+      const first = firsts[careerIndex] ?? 0;
+      const second = seconds[careerIndex] ?? 0;
+      if (strength > first && strength >= MIN_MATCH_STRENGTH) leadingTopics[careerIndex] = topic;
+      thirds[careerIndex] = Math.min(second, strength);
+      seconds[careerIndex] = Math.max(second, Math.min(first, strength));
+      firsts[careerIndex] = Math.max(first, strength);
     }
-    const total =
-      FIRST_TOPIC_WEIGHT * first + SECOND_TOPIC_WEIGHT * second + THIRD_TOPIC_WEIGHT * third;
-    strengths[careerIndex] = Math.min(1, total);
   }
+  const strengths = firsts.map((first, careerIndex) =>
+    Math.min(
+      1,
+      FIRST_TOPIC_WEIGHT * first +
+        SECOND_TOPIC_WEIGHT * (seconds[careerIndex] ?? 0) +
+        THIRD_TOPIC_WEIGHT * (thirds[careerIndex] ?? 0),
+    ),
+  );
   for (const { namedEntry } of topics) {
     if (namedEntry) strengths[namedEntry.careerIndex] = 1;
   }
