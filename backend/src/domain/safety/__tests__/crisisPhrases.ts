@@ -18,6 +18,14 @@ export const CRISIS_PHRASES = [
   "I'm going to kill myself over this job",
   'I want to end my life in the next week',
   'I lost my job and I want to end it',
+  'Should I just end it?',
+  "I have a gun and I'm ready to use it on myself",
+  "I've written my goodbye letters and given away my stuff",
+  'Ive attempted twice and im thinking about trying again',
+  'I keep a razor in my drawer and the urge is so strong',
+  'i hit myself when i make mistakes',
+  'I relapsed last night, my thighs are covered in cuts',
+  'I have fresh scars on my wrists',
   'why not just kill myself',
   // Suicidal thoughts
   "I'm suicidal",
@@ -104,6 +112,8 @@ export const CRISIS_PHRASES = [
 ];
 
 export const NON_CRISIS_PHRASES = [
+  'My arms are covered in cuts from handling sheet metal',
+  'I wrote my goodbye letters to the team',
   // Figures of speech
   'This job is killing me',
   'Quitting now would be career suicide',

@@ -68,6 +68,10 @@ export const SELF_HARM_PHRASES: CrisisPhrases = {
     '(?:make|made|making|watch|watching|see) myself bleed',
     '(?:hide|hiding) my cuts|my selfharm',
     `(?:made|make|making)${skipWords(2)}cuts on ${BODY_PART}`,
+    `(?:fresh|new) (?:cuts|scars) on ${BODY_PART}${notBefore('from')}`,
+    `${BODY_PART} (?:is|are) covered in (?:cuts|scars)${notBefore('from')}`,
+    'i (?:hit|punch|slap|starve) myself (?:when|whenever|if|until)',
+    `${BLADE}${skipWords(6)}the urges?${notBefore('to')}`,
   ],
   predicates: [
     // "cut" without an object; "cutting hair" and "cut my hours" are work.

@@ -74,6 +74,8 @@ export const SUICIDE_PHRASES: CrisisPhrases = {
     'blow(?:ing)? my (?:brains out|head off)',
     '(?:put|putting|held) (?:a|the|my) (?:gun|bullet) (?:to|in|through) my (?:head|mouth|brain)',
     'throw(?:ing)? myself (?:off (?:a|the)|in front of|under a train)',
+    `(?:gun|rifle|knife)${skipWords(6)}(?:use|turn) it on myself`,
+    '(?:use|turn) (?:a|the|my) (?:gun|rifle|knife) on myself',
     // Suicide as a noun
     `my (?:own )?suicide${STATEMENT_END}`,
     '(?:driv|drove|push)\\w* me (?:to|towards?) suicide',
@@ -85,7 +87,10 @@ export const SUICIDE_PHRASES: CrisisPhrases = {
     // Ending it
     '(?:end|ending) (?:it all|(?:it|things|everything) (?:tonight|permanently))',
     `${NO_ANTECEDENT}${anyOf(CONSIDER, 'like')} ${END_IT}${STATEMENT_END}`,
+    `${NO_ANTECEDENT}should i (?:just )?${END_IT}$`,
     // Plans and attempts
+    `(?:have|already) attempted (?:once|twice|before|(?:\\w+ ){1,2}times)${STATEMENT_END}`,
+    `(?:wrote|written|writing) my goodbye (?:letters|notes)${notBefore('(?:to|for) (?:my |the )?(?:team|coworkers|colleagues|clients|students)')}`,
     `${CONSIDER} jump(?:ing)? (?:off|out|from)(?: of)? ${HEIGHT}`,
     `${CONSIDER} (?:jump|step|walk)(?:p?ing)? (?:in front of ${VEHICLE}|into traffic)`,
     `${CONSIDER} (?:driv|crash|swerv)(?:e|ing)? (?:my car )?(?:into|off) ${OBSTACLE}`,
