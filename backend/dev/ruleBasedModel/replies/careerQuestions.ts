@@ -1,9 +1,10 @@
 import { normalizeRequest } from '../../../src/domain/replies/detectIntent.ts';
+import { isQuestion } from '../../../src/domain/replies/interpretMessage.ts';
 import type { ContextCareer } from '../../../src/domain/replies/replyContext.ts';
 import { formatEntryRequirement, formatGrowth, formatMedian } from '../figures.ts';
 import { suggestNextStep } from '../nextSteps.ts';
 import type { OptionalText, ReplyDraft } from '../replyDraft.ts';
-import { listSubjects } from '../subjects.ts';
+import { listSubjects, namesUnlistedCareer } from '../subjects.ts';
 import { findUnusedSentence, type Turn } from '../turn.ts';
 import { formatBullets, lowerCaseFirstLetter } from '../wording.ts';
 import * as answers from './careerAnswers.ts';
@@ -16,11 +17,14 @@ interface QuestionTopic {
   summarizeCareer?(subject: ContextCareer, turn: Turn): string;
 }
 
+/** A longer message without a career is more likely about something else. */
+const MAX_FOLLOW_UP_WORD_COUNT = 8;
 const WHICH_CAREER_QUESTION = 'Which career do you mean';
 const SAME_QUESTION_PATTERN = /^(ok )?(and|what about|how about)\b/;
 
 const OVERVIEW_TOPIC: QuestionTopic = {
-  pattern: /\b(tell me (more|about)|know about|more (about|info|detail)|good career|worth it)/,
+  pattern:
+    /\b(tell me (more|about)|know about|more (about|info|detail)|good career|what(s| is) an? \w+( \w+)?\W*$|worth it)/,
   describeCareer: answers.describeOverview,
   summarizeCareer: ({ career }) => lowerCaseFirstLetter(career.summary),
 };
@@ -57,7 +61,7 @@ const QUESTION_TOPICS: QuestionTopic[] = [
   },
   {
     pattern:
-      /\b(stress\w*|hours|balance|remote\w*|from home|dangerous|(it|job) (hard|boring|fun)|downsides?|cons|worst part)\b/,
+      /\b(stress\w*|hours|balance|remote\w*|from home|dangerous|difficult|challenges|(it|job) (hard|boring|fun)|downsides?|cons|worst part)\b/,
     describeCareer: answers.describeConditions,
   },
   {
@@ -137,14 +141,22 @@ export function draftCareerAnswer(turn: Turn): ReplyDraft | null {
     (text, { career }) => text.replace(career.title.toLowerCase(), 'one'),
     turn.text,
   );
-  const fallbackTopics =
-    subject?.relation === 'requested' ? [findRepeatedTopics(turn), [OVERVIEW_TOPIC]] : [];
-  const topics = [findTopics(question), ...fallbackTopics].find(({ length }) => length > 0);
-  if (!topics) return null;
-  if (!subject) return askForCareer(turn, WHICH_CAREER_QUESTION, []);
+  const askedTopics = findTopics(question);
+  if (!subject) {
+    const isShort = question.split(' ').length <= MAX_FOLLOW_UP_WORD_COUNT;
+    const isAboutCareer = askedTopics.length > 0 && (isShort || namesUnlistedCareer(turn));
+    return isAboutCareer ? askForCareer(turn, WHICH_CAREER_QUESTION, []) : null;
+  }
+  if (askedTopics.length === 0 && subject.relation !== 'requested') return null;
+
+  const knownTopics = askedTopics.length > 0 ? askedTopics : findRepeatedTopics(turn);
+  const topics = knownTopics.length > 0 ? knownTopics : [OVERVIEW_TOPIC];
   if (subjects.length > 1) return draftSummaries(turn, subjects, topics);
+  const isUnanswered =
+    knownTopics.length === 0 && isQuestion(question) && !SAME_QUESTION_PATTERN.test(question);
   return {
     paragraphs: [
+      isUnanswered && 'I can’t answer that exact question, but here’s what I know.',
       ...topics.flatMap((topic) => topic.describeCareer(subject, turn)),
       suggestNextStep(turn, subject),
     ],

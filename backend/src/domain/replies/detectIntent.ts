@@ -18,8 +18,8 @@ const INTENT_PATTERNS: [MessageIntent, RegExp[]][] = [
   [
     'create_plan',
     [
-      /\b(make|create|build|write|draft|give|need|want|get|like|suggest)( me)? (an?|the|my) (\S+ ){0,3}(?<!(lesson|business|meal|backup) )(plan|roadmap)\b/,
-      /\b(help me plan|plan (out )?my|step[- ]by[- ]step|what steps)\b/,
+      /\b(make|create|build|write|draft|give|need|want|get|like|suggest)( me)? an? (\S+ ){0,3}(?<!(lesson|business|meal|backup) )(plan|roadmap)\b/,
+      /\b(help me plan|(make|create) (the|my) plan|plan (out )?my|step[- ]by[- ]step|what steps)\b/,
       /^(an? )?(plan|roadmap)( for\b| please| pls|\W*$)/,
     ],
   ],
@@ -43,7 +43,7 @@ const INTENT_PATTERNS: [MessageIntent, RegExp[]][] = [
       /\b(what else (could|can|is there)|what are my options|what would i be good at)\b/,
       /\b((change|switch) careers|career change|new career|something different|want to work (in|with|outside|outdoors))\b/,
       /\b(dont know|dunno|idk|no idea|no clue|not sure) what (i want to|i wanna|to) (be\b|study|do\b(?! about))/,
-      /\b((find|choose|pick) an? career|what(s| is) (a good|the best) (job|career)|(highest|best)[- ]paying|need a (new )?job)\b/,
+      /\b((find|choose|pick) an? career|should be my career|what (job|career) i want|what(s| is) (a good|the best) (job|career)|(highest|best)[- ]paying|need a (new )?job)\b/,
       /^(\S+ ){0,3}a way in\W*$|\bhow can i (help (people|others|kids|animals)|work with)\b/,
     ],
   ],

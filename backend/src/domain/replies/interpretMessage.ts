@@ -30,7 +30,7 @@ const MOVE_PATTERN = /\bfrom (?:being )?(?:an? )?(.{2,40}?) (?:in)?to (?:an? )?(
 
 /** "the second one", "the first and third", but not "the first step" or "a second career". */
 const ORDINAL_PATTERN =
-  /\b(first|1st|top|second|2nd|third|3rd|fourth|4th|last)(?: (two)\b(?! years)|(?= (?:one|option|card|and|or|vs)\b|[.?!]*$))/g;
+  /(?<=^|\b(?:the|and|or|vs) )(first|1st|top|second|2nd|third|3rd|fourth|4th|last)(?: (two)\b(?! years)|(?= (?:one|option|card|and|or|vs)\b|[.?!]*$))/g;
 const ORDINAL_INDEXES: Record<string, number> = {
   first: 0,
   '1st': 0,
@@ -48,7 +48,7 @@ const FILLER_PATTERN =
   /\b(i guess|i think|um+|uh+|hm+|well|mostly|maybe|probably|just|lol)\b|[.!]/g;
 /** A few words without a pronoun, a refusal, a greeting or a request. */
 const PHRASE_PATTERN =
-  /^(?!.*\b(i|im|me|you|u|it|one|no|nope|nah|not|none|nothing|dont|idk|dunno|yes|yeah|sure|ok|okay|cool|thanks|thx|hi|hey|hello|bye|help|tips|advice|more|else|pay|salary|outlook)\b)[a-z][a-z ,&/-]{1,79}$/;
+  /^(?!.*\b(i|im|me|you|u|it|one|no|nope|nah|not|none|nothing|dont|idk|dunno|yes|yeah|sure|ok|okay|cool|thanks|thx|hi|hey|hello|bye|help|tips|advice|more|else|pay|salary|outlook|typical|skills|duties|requirements|resume|interviews?)\b)[a-z][a-z ,&/-]{1,79}$/;
 
 /** The sentences that a short answer to a counselor's question can stand for. */
 const SHORT_ANSWER_RULES: [question: RegExp, answer: RegExp, templates: string[]][] = [

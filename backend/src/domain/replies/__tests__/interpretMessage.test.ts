@@ -1,0 +1,121 @@
+import { describe, expect, it } from 'vitest';
+import { createTestMessage } from '../../../../test/createReplyContext.ts';
+import { readBundledCatalog } from '../../../services/catalog/bundledCatalog.ts';
+import { createCatalog } from '../../careers/catalog.ts';
+import { interpretMessage, parseAnswerStatements } from '../interpretMessage.ts';
+
+const catalog = createCatalog(await readBundledCatalog(), []);
+
+/** Electrician, plumber and lawyer. */
+const careerIds = ['47-2111.00', '47-2152.00', '23-1011.00'];
+const CARDS_REPLY = {
+  intent: 'suggest_careers',
+  careerIds,
+  suggestions: careerIds.map((careerId) => ({ careerId })),
+};
+
+function interpretText(text, replies = [], messageFields = {}) {
+  const { intent, requestedCareers, statedFacts } = interpretMessage(
+    catalog,
+    createTestMessage('user', text, messageFields),
+    replies.map((fields) => createTestMessage('assistant', 'Noted.', fields)),
+    'Hi. What do you love to make?',
+  );
+  return { intent, statedFacts, titles: requestedCareers.map(({ title }) => title) };
+}
+
+describe('interpretMessage', () => {
+  it('prefers the intent and careers that a button sent', () => {
+    const fields = { intent: 'assess_fit', careerIds: [careerIds[2]] };
+
+    expect(interpretText('Make a plan for welder', [], fields)).toMatchObject({
+      intent: 'assess_fit',
+      titles: ['Lawyer'],
+    });
+  });
+
+  it.each([
+    ['I’m a cashier. How well do I fit welder?', ['Welder']],
+    ['I love animals and design', []],
+    ['Should I be a civil or a mechanical engineer?', ['Civil engineer', 'Mechanical engineer']],
+    ['How do I go from server to restaurant manager?', ['Restaurant server', 'Restaurant manager']],
+  ])('finds the requested careers of "%s"', (text, expectedTitles) => {
+    expect(interpretText(text).titles).toEqual(expectedTitles);
+  });
+
+  it.each([
+    ['the second one', ['Plumber']],
+    ['what about the last?', ['Lawyer']],
+    ['compare the first two', ['Electrician', 'Plumber']],
+    ['compare the 1st and 3rd', ['Electrician', 'Lawyer']],
+    ['what is the first step', []],
+    ['what should I do first?', []],
+  ])('resolves "%s" against the latest cards', (text, expectedTitles) => {
+    expect(interpretText(text, [CARDS_REPLY, {}]).titles).toEqual(expectedTitles);
+  });
+
+  it('reads "yes" as a request for what the previous reply offered', () => {
+    const offer = { text: 'It pays well. Want me to make a plan for becoming a welder?' };
+
+    expect(interpretText('Yes please!', [offer])).toMatchObject({
+      intent: 'create_plan',
+      titles: ['Welder'],
+    });
+  });
+
+  it.each([
+    ['a new fact after cards', 'I hate sales', CARDS_REPLY, 'suggest_careers'],
+    ['a rejected card', 'not the first one', CARDS_REPLY, 'suggest_careers'],
+    ['a new fact beside a question', 'I live in Ohio, what do they pay?', CARDS_REPLY, null],
+    ['the career that a fit check asked for', 'welder', { intent: 'assess_fit' }, 'assess_fit'],
+    ['a new question instead of an answer', 'what do welders earn', { intent: 'assess_fit' }, null],
+    [
+      'another career after a fit check',
+      'what about welder',
+      { ...CARDS_REPLY, intent: 'assess_fit' },
+      'assess_fit',
+    ],
+  ])('infers the intent of %s', (_name, text, reply, expectedIntent) => {
+    expect(interpretText(text, [reply]).intent).toBe(expectedIntent);
+  });
+
+  it('reads "what can i do" after a background as a request for suggestions', () => {
+    expect(interpretText('i was a cashier for 5 years. what can i do').intent).toBe(
+      'suggest_careers',
+    );
+  });
+
+  it('reads a first message as the answer to the greeting', () => {
+    expect(interpretText('comics').statedFacts).toMatchObject([{ text: 'likes comics' }]);
+  });
+});
+
+describe('parseAnswerStatements', () => {
+  it.each([
+    ['What do you enjoy?', 'Animals, I guess.', { category: 'interests', text: 'likes animals' }],
+    [
+      'What’s your current job?',
+      'a line cook',
+      { attribute: 'currentJobTitle', value: 'line cook' },
+    ],
+    ['What’s your highest level of education?', 'high school', { value: 'high_school' }],
+    ['How would a friend describe you?', 'quiet', { category: 'personality' }],
+    ['What’s the lowest salary you could accept?', 'ok 55k', { value: 55_000 }],
+    ['How long could you train?', 'maybe two years', { value: 24 }],
+  ])('reads the answer to "%s"', (question, answer, expectedStatement) => {
+    expect(parseAnswerStatements(answer, question)).toMatchObject([
+      { ...expectedStatement, sourceExcerpt: answer },
+    ]);
+  });
+
+  it.each(['idk', 'thanks', 'tell me a joke', 'the second one', 'make a plan', 'typical day'])(
+    'does not take "%s" for an interest',
+    (text) => {
+      expect(parseAnswerStatements(text, 'What do you enjoy?')).toEqual([]);
+    },
+  );
+
+  it('reads nothing into a phrase that answers no question', () => {
+    expect(parseAnswerStatements('animals', 'Here are three careers.')).toEqual([]);
+  });
+});
