@@ -2,11 +2,10 @@ import type { CareerCategory } from '../../schemas/careerEnums.ts';
 import type { CareerRecord } from '../../schemas/catalog.ts';
 import { limitNameSchema, type LimitName } from '../../schemas/fit.ts';
 import { assessFit, type FitAssessment } from './assessFit.ts';
-import { isDisliked } from './factors/interests.ts';
+import { isSuggestible } from './isSuggestible.ts';
 import { listBrokenLimitNames } from './limits.ts';
 import type { CareerEntry, MatchingIndex } from './matchingIndex.ts';
-import { computeRankScore } from './rankScore.ts';
-import { isLongTermOption, lacksRequiredExperience } from './requiredExperience.ts';
+import { computeRankScore, RANKING_WEIGHTS } from './rankScore.ts';
 import { selectVaried } from './selectVaried.ts';
 import { estimateTraining, getTotalMonths } from './training.ts';
 import type { UserProfile } from './userProfile.ts';
@@ -23,19 +22,6 @@ export interface RecommendationResult {
   isPersonalized: boolean;
   /** The limits to relax when they leave no career; otherwise empty. */
   blockingLimits: LimitName[];
-}
-
-const UNPERSONALIZED_VARIETY_WEIGHT = 3;
-/** Professional athlete and fashion model: no training leads there, so the user must name them. */
-const SCOUTED_CAREER_IDS = ['27-2021.00', '41-9012.00'];
-
-function isSuggestible(profile: UserProfile, entry: CareerEntry): boolean {
-  return (
-    entry.career.figures.blsCode !== profile.currentCareer?.figures.blsCode &&
-    !isDisliked(profile, entry) &&
-    (!SCOUTED_CAREER_IDS.includes(entry.career.id) || profile.namedEntries.includes(entry)) &&
-    (!lacksRequiredExperience(profile, entry) || isLongTermOption(profile, entry))
-  );
 }
 
 /** Each limit that is the only obstacle to some career, else those that every career breaks. */
@@ -66,14 +52,13 @@ export function recommendCareers(
       rankScore: computeRankScore(profile, entry, training),
       leadingInterest: profile.interestMatch.leadingTopics[entry.careerIndex] ?? null,
     }));
-  const { isPersonalized } = profile;
-  const varietyWeight = isPersonalized ? 1 : UNPERSONALIZED_VARIETY_WEIGHT;
+  const varietyWeight = RANKING_WEIGHTS[profile.basis].variety;
   return {
     recommendations: selectVaried(candidates, limit, varietyWeight).map(({ career }) => ({
       career,
       assessment: assessFit(index, profile, career),
     })),
-    isPersonalized,
+    isPersonalized: profile.basis !== 'none',
     blockingLimits:
       candidates.length > 0
         ? []

@@ -1,3 +1,4 @@
+import { isRelatedCareer } from './carryOver.ts';
 import type { Topic } from './facts/topics.ts';
 import type { CareerEntry } from './matchingIndex.ts';
 
@@ -10,10 +11,14 @@ interface Candidate {
 
 /** What a candidate loses for each selected career that it resembles in that way. */
 const SAME_CATEGORY_PENALTY = 0.02;
-const SAME_EDUCATION_PENALTY = 0.01;
+const SAME_SOC_GROUP_PENALTY = 0.05;
+const RELATED_CAREER_PENALTY = 0.03;
+const SAME_EDUCATION_PENALTY = 0.007;
 const SAME_INTEREST_PENALTY = 0.02;
 /** Variety reorders close candidates; it never lifts a poor match over a good one. */
-const MAX_REPETITION_PENALTY = 0.15;
+const MAX_REPETITION_PENALTY = 0.22;
+/** The length of a SOC minor group's prefix, such as `25-2` for school teachers. */
+const SOC_GROUP_LENGTH = 4;
 
 function getRepetitionPenalty(candidate: Candidate, selected: Candidate): number {
   const first = candidate.entry.career;
@@ -23,6 +28,8 @@ function getRepetitionPenalty(candidate: Candidate, selected: Candidate): number
   return (
     (first.category === second.category ? SAME_CATEGORY_PENALTY : 0) +
     (first.figures.educationLevel === second.figures.educationLevel ? SAME_EDUCATION_PENALTY : 0) +
+    (first.id.startsWith(second.id.slice(0, SOC_GROUP_LENGTH)) ? SAME_SOC_GROUP_PENALTY : 0) +
+    (isRelatedCareer(candidate.entry, selected.entry) ? RELATED_CAREER_PENALTY : 0) +
     (isSameInterest ? SAME_INTEREST_PENALTY : 0)
   );
 }

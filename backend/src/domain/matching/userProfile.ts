@@ -6,7 +6,7 @@ import { createUntypedFactContent } from '../memory/factContent.ts';
 import { getTypedValues, type TypedValues } from '../memory/typedFacts.ts';
 import { resolveJob, type Job } from './facts/jobs.ts';
 import { readTextFacts, type TextFacts } from './facts/readTextFacts.ts';
-import { combineTopics, type TopicMatch } from './facts/topics.ts';
+import { combineTopics, type Topic, type TopicMatch } from './facts/topics.ts';
 import { createInterestVector } from './interestVector.ts';
 import type { CareerEntry, MatchingIndex } from './matchingIndex.ts';
 
@@ -15,8 +15,8 @@ export interface UserProfile extends TypedValues, TextFacts {
   currentCareer: CareerRecord | null;
   /** The stated level, else the one that the current job implies, else high school. */
   assumedEducationLevel: EducationLevel;
-  /** False when no interest, trait or experience is known. */
-  isPersonalized: boolean;
+  /** What a ranking rests on: a stated interest, trait or experience, else the quiz. */
+  basis: 'statements' | 'quiz' | 'none';
   interestVector: number[] | null;
   interestMatch: TopicMatch;
   /** Of `skills` and `studies`. */
@@ -50,6 +50,11 @@ function resolveCurrentJob(
   return fact && title ? resolveJob(index, fact, title) : null;
 }
 
+function getBasis(topics: Topic[], interestVector: number[] | null): UserProfile['basis'] {
+  if (topics.length > 0) return 'statements';
+  return interestVector ? 'quiz' : 'none';
+}
+
 export function buildUserProfile(index: MatchingIndex, facts: FactContent[]): UserProfile {
   const typedValues = getTypedValues(facts);
   const { currentJobTitle, educationLevel, interestScores } = typedValues;
@@ -71,9 +76,7 @@ export function buildUserProfile(index: MatchingIndex, facts: FactContent[]): Us
     jobs,
     currentCareer,
     assumedEducationLevel: educationLevel ?? assumeEducationLevel(currentCareer),
-    isPersonalized:
-      interestVector !== null ||
-      [interests, traits, jobs, studies, skills].some(({ length }) => length > 0),
+    basis: getBasis([...interests, ...traits, ...jobs, ...studies, ...skills], interestVector),
     interestVector,
     interestMatch: combineTopics(interests, index.entries.length),
     skillMatch: combineTopics([...skills, ...studies], index.entries.length),

@@ -75,7 +75,7 @@ describe('recommendCareers', () => {
   });
 
   it('returns accounting and analysis careers for spreadsheet skill alone', () => {
-    const titles = listTitles({ skills: ['good with spreadsheets'] }, { limit: 5 });
+    const titles = listTitles({ skills: ['good with spreadsheets'] });
 
     expect(titles).toEqual(expect.arrayContaining(['Accountant', 'Bookkeeper', 'Data analyst']));
   });
@@ -190,6 +190,22 @@ describe('recommendCareers', () => {
     expect(listTitles({ goals: ['wants to be a professional athlete'] })).toContain(
       'Professional athlete',
     );
+  });
+
+  it('returns Clergy member only to a user with an interest in faith', () => {
+    expect(listAllTitles({ interests: ['helping people'] })).not.toContain('Clergy member');
+    expect(listTitles({ interests: ['church'] })).toContain('Clergy member');
+  });
+
+  it('ranks the next role of a nurse first and the previous role outside the first ten', () => {
+    const titles = listTitles({
+      currentJobTitle: 'Registered nurse',
+      years: 6,
+      interests: ['helping people'],
+    });
+
+    expect(titles[0]).toBe('Nurse practitioner');
+    expect(titles).not.toContain('Licensed practical nurse');
   });
 
   it('returns only the requested categories', () => {
