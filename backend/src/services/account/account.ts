@@ -13,7 +13,7 @@ import {
   updateUser,
 } from '../../repositories/users.ts';
 import type { Account, UpdateAccountRequest } from '../../schemas/account.ts';
-import { assertCurrentPassword } from '../auth/passwords.ts';
+import { runWithVerifiedPassword } from '../auth/passwords.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { getRemainingMessageCount } from '../replies/dailyLimit.ts';
 
@@ -47,18 +47,25 @@ export async function getAccount(
 export async function updateAccount(
   dependencies: Dependencies,
   userId: string,
-  { currentPassword = '', ...changes }: UpdateAccountRequest,
+  { email, currentPassword = '', ...changes }: UpdateAccountRequest,
 ): Promise<Account> {
   const { pool } = dependencies;
-  const user = await requireUser(pool, userId);
-  const isEmailChanged = changes.email !== undefined && changes.email !== user.email;
-  if (isEmailChanged) await assertCurrentPassword(dependencies, user, currentPassword);
-
-  await runWithUserLock(pool, userId, async (transaction, lockedUser) => {
-    await updateUser(transaction, { ...lockedUser, ...changes });
-    // A code sent to the old address must stop working.
-    if (isEmailChanged) await deleteResetCode(transaction, userId);
-  });
+  if (email && email !== (await requireUser(pool, userId)).email) {
+    await runWithVerifiedPassword(
+      dependencies,
+      userId,
+      currentPassword,
+      async (transaction, user) => {
+        await updateUser(transaction, { ...user, ...changes, email });
+        // A code sent to the old address must stop working.
+        await deleteResetCode(transaction, userId);
+      },
+    );
+  } else {
+    await runWithUserLock(pool, userId, (transaction, user) =>
+      updateUser(transaction, { ...user, ...changes }),
+    );
+  }
   return getAccount(dependencies, userId);
 }
 

@@ -1,4 +1,3 @@
-import { requireCareer } from '../../domain/careers/catalog.ts';
 import { selectAllConversations } from '../../repositories/conversations.ts';
 import { selectFitScores } from '../../repositories/fitScores.ts';
 import { selectFacts } from '../../repositories/memoryFacts.ts';
@@ -43,7 +42,7 @@ export async function exportAccount(
     savedCareers: (await listSavedCareers(dependencies, userId)).items,
     fitScores: fitScores.map(({ careerId, fitScore }) => ({
       careerId,
-      title: requireCareer(getCatalog(), careerId).title,
+      title: getCatalog().careersById.get(careerId)?.title ?? careerId,
       fitScore,
     })),
     plans: await selectPlans(pool, userId),

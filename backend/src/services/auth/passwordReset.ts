@@ -42,7 +42,13 @@ export async function requestPasswordReset(
   if (!user) return;
 
   const expiresAt = addMilliseconds(clock.now(), CODE_LIFETIME_MINUTES * MINUTE_MS);
-  await upsertResetCode(pool, user.id, { codeHash, attemptCount: 0, expiresAt });
+  const isStored = await runWithUserLock(pool, user.id, async (transaction, lockedUser) => {
+    if (lockedUser.email !== email) return false;
+    await upsertResetCode(transaction, user.id, { codeHash, attemptCount: 0, expiresAt });
+    return true;
+  });
+  if (!isStored) return;
+
   const delivery = mailer.sendEmail({
     to: email,
     subject: 'Your Metier password reset code',
