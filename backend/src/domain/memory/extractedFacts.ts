@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { factTextSchema, typedValueSchema, type FactContent } from '../../schemas/memory.ts';
 import { modelFactSchema, type ModelFact } from '../../schemas/modelOutput.ts';
-import { findRegionCode } from '../regions/regions.ts';
+import { findRegionCode, REGION_NAMES } from '../regions/regions.ts';
 import { parseModelJson } from '../replies/parseModelJson.ts';
 import { normalizeForComparison } from '../text/text.ts';
 import { createUntypedFactContent } from './factContent.ts';
@@ -17,10 +17,17 @@ export interface FactCandidate {
   replacesFactId?: string | null;
 }
 
+/** "OH" can only be Ohio. "CA" is Canada unless `excerpt` names California. */
+function normalizeRegion(value: string, excerpt: string): string {
+  const code = findRegionCode(value) ?? value.toUpperCase();
+  const stateName = REGION_NAMES[`US-${code}`]?.toLowerCase();
+  return stateName && (!REGION_NAMES[code] || excerpt.includes(stateName)) ? `US-${code}` : code;
+}
+
 /** Accepts the forms that models commonly give instead of the documented one: "Ohio", "12". */
-function normalizeValue({ attribute, value }: ModelFact): ModelFact['value'] {
+function normalizeValue({ attribute, value }: ModelFact, excerpt: string): ModelFact['value'] {
   if (typeof value !== 'string') return value;
-  if (attribute === 'region') return findRegionCode(value) ?? value.toUpperCase();
+  if (attribute === 'region') return normalizeRegion(value, excerpt);
   return attribute === 'maxTrainingMonths' && /^\d+$/.test(value) ? Number(value) : value;
 }
 
@@ -36,13 +43,12 @@ export function validateExtractedFact(
   const excerpt = normalizeForComparison(fact.sourceExcerpt);
   if (!excerpt || !normalizeForComparison(messageText).includes(excerpt)) return null;
 
-  const { attribute, replacesFactId } = fact;
-  if (!attribute)
-    return {
-      content: createUntypedFactContent(fact.category, text, fact.isDislike),
-      replacesFactId,
-    };
-  const typedValue = typedValueSchema.safeParse({ attribute, value: normalizeValue(fact) }).data;
+  const { category, isDislike, attribute, replacesFactId } = fact;
+  // A dislike is never typed: "would never move to Texas" must not set the region.
+  if (!attribute || isDislike)
+    return { content: createUntypedFactContent(category, text, isDislike), replacesFactId };
+  const value = normalizeValue(fact, excerpt);
+  const typedValue = typedValueSchema.safeParse({ attribute, value }).data;
   return typedValue ? { content: createTypedFactContent(typedValue, text), replacesFactId } : null;
 }
 

@@ -11,10 +11,18 @@ export type FactWrite =
   | { outcome: 'superseded'; fact: MemoryFact }
   | { outcome: 'limit_reached' };
 
+const DURATION_PATTERN = /\b(?:years?|yrs?|months?)\b/i;
+
 function hasSameSubject(first: FactContent, second: FactContent): boolean {
+  return parseSentiment(first.text).subject === parseSentiment(second.text).subject;
+}
+
+/** "Works as a baker" adds nothing to "Baker, 6 years", but a new duration does. */
+function isDuplicateJob(existing: FactContent, candidate: FactContent): boolean {
   return (
-    first.category === second.category &&
-    parseSentiment(first.text).subject === parseSentiment(second.text).subject
+    normalizeForComparison(String(existing.value)) ===
+      normalizeForComparison(String(candidate.value)) &&
+    (!DURATION_PATTERN.test(candidate.text) || hasSameSubject(existing, candidate))
   );
 }
 
@@ -22,25 +30,34 @@ function hasSameSubject(first: FactContent, second: FactContent): boolean {
 export function isDuplicateFact(existing: FactContent, candidate: FactContent): boolean {
   if (candidate.attribute === null) {
     return (
-      hasSameSubject(existing, candidate) &&
+      existing.category === candidate.category &&
       existing.isDislike === candidate.isDislike &&
-      (candidate.careerId === null || candidate.careerId === existing.careerId)
+      (candidate.careerId === null || candidate.careerId === existing.careerId) &&
+      hasSameSubject(existing, candidate)
     );
   }
   if (existing.attribute !== candidate.attribute) return false;
-  if (candidate.attribute !== 'currentJobTitle')
-    return isDeepStrictEqual(existing.value, candidate.value);
-  // "Baker" adds nothing to "Baker, 6 years", but the reverse does.
-  return [existing.text, String(existing.value)]
-    .map(normalizeForComparison)
-    .includes(normalizeForComparison(candidate.text));
+  return candidate.attribute === 'currentJobTitle'
+    ? isDuplicateJob(existing, candidate)
+    : isDeepStrictEqual(existing.value, candidate.value);
 }
 
-/** True when `existing` cannot stay beside `candidate`: same attribute, or same subject. */
+function isPreference({ category, text, isDislike }: FactContent): boolean {
+  return isDislike || category === 'interests' || parseSentiment(text).isDislike !== null;
+}
+
+/**
+ * True when `existing` cannot stay beside `candidate`: they share an attribute, or a subject within
+ * one category. Opposite preferences conflict across categories, which models assign inconsistently.
+ */
 export function isConflictingFact(existing: FactContent, candidate: FactContent): boolean {
-  return existing.attribute
-    ? existing.attribute === candidate.attribute
-    : hasSameSubject(existing, candidate);
+  if (existing.attribute) return existing.attribute === candidate.attribute;
+  const isOppositePreference =
+    existing.isDislike !== candidate.isDislike && [existing, candidate].every(isPreference);
+  return (
+    (existing.category === candidate.category || isOppositePreference) &&
+    hasSameSubject(existing, candidate)
+  );
 }
 
 function isEvictable(fact: MemoryFact): boolean {

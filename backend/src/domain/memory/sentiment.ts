@@ -2,7 +2,7 @@ import { normalizeForComparison } from '../text/text.ts';
 
 const LIKE_PATTERN = /^(?:i )?(?:really )?(?:loves?|likes?|enjoys?|(?:is |am )?interested in) /;
 const DISLIKE_PATTERN =
-  /^(?:i )?(?:really )?(?:hates?|dislikes?|can't stand|(?:is |am )?not interested in|(?:doesn't|does not|don't|do not|no longer) (?:likes?|enjoys?)) /;
+  /^(?:i )?(?:really )?(?:hates?|dislikes?|can'?t stand|(?:is |am )?not interested in|(?:doesn'?t|does not|don'?t|do not|no longer) (?:likes?|enjoys?)) /;
 
 interface Sentiment {
   /** What is liked or disliked, normalized: "sales" for both "Loves sales" and "hates sales". */
@@ -12,7 +12,7 @@ interface Sentiment {
 }
 
 export function parseSentiment(factText: string): Sentiment {
-  const text = normalizeForComparison(factText);
+  const text = normalizeForComparison(factText).replace(/[.!]$/, '');
   if (DISLIKE_PATTERN.test(text))
     return { subject: text.replace(DISLIKE_PATTERN, ''), isDislike: true };
   if (LIKE_PATTERN.test(text)) return { subject: text.replace(LIKE_PATTERN, ''), isDislike: false };

@@ -1,28 +1,14 @@
+import { excludeRemovedFacts } from '../../domain/memory/excludeRemovedFacts.ts';
 import { parseExtractedFacts, type FactCandidate } from '../../domain/memory/extractedFacts.ts';
-import { isDuplicateFact } from '../../domain/memory/planFactWrite.ts';
 import type { ReplyInput } from '../../domain/replies/buildReplyContext.ts';
 import { selectFacts } from '../../repositories/memoryFacts.ts';
 import { hasMessage } from '../../repositories/messages.ts';
-import { insertReplacedFacts } from '../../repositories/replacedFacts.ts';
 import { runWithUserLock } from '../../repositories/users.ts';
 import type { MemoryFact, SavedFacts } from '../../schemas/memory.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { writeFacts } from './writeFacts.ts';
 
 const NO_SAVED_FACTS: SavedFacts = { facts: [], replacedFacts: [] };
-
-/** Drops candidates that repeat a fact which was deleted or edited after the message was sent. */
-function excludeRemovedFacts(
-  candidates: FactCandidate[],
-  factsAtSend: MemoryFact[],
-  currentFacts: MemoryFact[],
-): FactCandidate[] {
-  const currentTextsById = new Map(currentFacts.map(({ id, text }) => [id, text]));
-  const removedFacts = factsAtSend.filter(({ id, text }) => currentTextsById.get(id) !== text);
-  return candidates.filter(
-    ({ content }) => !removedFacts.some((fact) => isDuplicateFact(fact, content)),
-  );
-}
 
 function saveCandidates(
   { pool, clock }: Dependencies,
@@ -42,16 +28,10 @@ function saveCandidates(
       userId,
       currentFacts,
       excludeRemovedFacts(candidates, factsAtSend, currentFacts),
-      {
-        source: 'chat',
-        sourceMessageId: userMessage.id,
-        createdAt: userMessage.createdAt,
-      },
+      { source: 'chat', sourceMessageId: userMessage.id, createdAt: userMessage.createdAt },
+      clock.now(),
     );
     const insertions = writes.filter((write) => write.outcome === 'inserted');
-    for (const { fact, replacedFacts } of insertions) {
-      await insertReplacedFacts(transaction, userId, fact.id, replacedFacts, clock.now());
-    }
     return {
       facts: insertions.map(({ fact }) => fact),
       replacedFacts: insertions.flatMap(({ replacedFacts }) => replacedFacts),

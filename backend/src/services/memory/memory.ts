@@ -1,7 +1,7 @@
 import assert from 'node:assert';
-import { parseFactRequest } from '../../domain/memory/factContent.ts';
+import { parseFactChanges, parseFactRequest } from '../../domain/memory/factContent.ts';
 import { isConflictingFact } from '../../domain/memory/planFactWrite.ts';
-import { createNotFoundError } from '../../errors.ts';
+import { AppError, createNotFoundError } from '../../errors.ts';
 import { deleteFitScores } from '../../repositories/fitScores.ts';
 import {
   deleteAllFacts,
@@ -23,10 +23,16 @@ export async function listMemoryFacts(
 }
 
 export async function addMemoryFact(
-  { pool, clock }: Dependencies,
+  { pool, clock, getCatalog }: Dependencies,
   userId: string,
   request: CreateFactRequest,
 ): Promise<MemoryFact> {
+  const { careerId } = request;
+  if (careerId && !getCatalog().careersById.has(careerId)) {
+    throw new AppError('validation_failed', `careerId ${careerId} is not in the catalog`, {
+      fieldErrors: { careerId: 'That career isn’t available.' },
+    });
+  }
   const content = parseFactRequest(request);
   const [fact] = await runWithUserLock(pool, userId, (transaction) =>
     writeEnteredFacts(transaction, userId, [content], 'manual', clock.now()),
@@ -46,12 +52,9 @@ export function editMemoryFact(
     const fact = facts.find(({ id }) => id === factId);
     if (!fact) throw createNotFoundError('fact', factId);
 
-    const content = parseFactRequest({ ...fact, ...changes });
     const editedFact: MemoryFact = {
       ...fact,
-      ...content,
-      // A new text may no longer be about the linked career.
-      careerId: content.text === fact.text ? fact.careerId : null,
+      ...parseFactChanges(fact, changes),
       source: 'manual',
       sourceMessageId: null,
       updatedAt: clock.now().toISOString(),

@@ -1,4 +1,5 @@
 import { planFactWrite } from '../../domain/memory/planFactWrite.ts';
+import { AppError } from '../../errors.ts';
 import { deleteFacts, insertFact, selectFacts } from '../../repositories/memoryFacts.ts';
 import { selectReplacedFacts } from '../../repositories/replacedFacts.ts';
 import { runWithUserLock } from '../../repositories/users.ts';
@@ -12,7 +13,9 @@ export function undoFacts(
 ): Promise<void> {
   return runWithUserLock(pool, userId, async (transaction) => {
     const replacedFacts = await selectReplacedFacts(transaction, userId, factIds);
-    await deleteFacts(transaction, userId, factIds);
+    const rowCount = await deleteFacts(transaction, userId, factIds);
+    if (rowCount === 0) throw new AppError('not_found', 'No fact in factIds exists');
+
     const facts = await selectFacts(transaction, userId);
     for (const fact of replacedFacts) {
       const write = planFactWrite(facts, fact);

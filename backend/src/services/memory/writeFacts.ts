@@ -9,6 +9,7 @@ import {
   selectFacts,
   updateFact,
 } from '../../repositories/memoryFacts.ts';
+import { insertReplacedFacts } from '../../repositories/replacedFacts.ts';
 import { MAX_FACT_COUNT, type FactContent, type MemoryFact } from '../../schemas/memory.ts';
 
 type FactOrigin = Pick<MemoryFact, 'source' | 'sourceMessageId' | 'createdAt'>;
@@ -20,6 +21,7 @@ export async function writeFacts(
   storedFacts: MemoryFact[],
   candidates: FactCandidate[],
   origin: FactOrigin,
+  now: Date,
 ): Promise<FactWrite[]> {
   const factsById = new Map(storedFacts.map((fact) => [fact.id, fact]));
   const writes: FactWrite[] = [];
@@ -31,6 +33,7 @@ export async function writeFacts(
       const replacedIds = write.replacedFacts.map(({ id }) => id);
       await deleteFacts(transaction, userId, replacedIds);
       await insertFact(transaction, userId, write.fact);
+      await insertReplacedFacts(transaction, userId, write.fact.id, write.replacedFacts, now);
       replacedIds.forEach((id) => factsById.delete(id));
       factsById.set(write.fact.id, write.fact);
     }
@@ -49,11 +52,8 @@ export async function writeEnteredFacts(
 ): Promise<MemoryFact[]> {
   const storedFacts = await selectFacts(transaction, userId);
   const candidates = contents.map((content) => ({ content }));
-  const writes = await writeFacts(transaction, userId, storedFacts, candidates, {
-    source,
-    sourceMessageId: null,
-    createdAt: now.toISOString(),
-  });
+  const origin = { source, sourceMessageId: null, createdAt: now.toISOString() };
+  const writes = await writeFacts(transaction, userId, storedFacts, candidates, origin, now);
   return writes.map((write) => {
     if (write.outcome !== 'limit_reached') return write.fact;
     throw new AppError('fact_limit_reached', `A user can have at most ${MAX_FACT_COUNT} facts`);
