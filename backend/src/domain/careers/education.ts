@@ -4,7 +4,8 @@ import { educationLevelSchema, type EducationLevel } from '../../schemas/careerE
 export const EDUCATION_PHRASES: Record<EducationLevel, string> = {
   none: 'no diploma',
   high_school: 'a high school diploma',
-  certificate: 'a certificate',
+  // This level also stands for the BLS category "Some college, no degree".
+  certificate: 'a certificate or some college',
   associate: 'an associate’s degree',
   bachelor: 'a bachelor’s degree',
   master: 'a master’s degree',

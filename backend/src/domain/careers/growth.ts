@@ -10,8 +10,13 @@ export function getGrowthOutlook(growthPercent: number): GrowthOutlook {
   return 'fast_growing';
 }
 
+function describeChange(growthPercent: number): string {
+  if (growthPercent === 0) return 'stay level';
+  return `${growthPercent < 0 ? 'shrink' : 'grow'} ${Math.abs(growthPercent)}%`;
+}
+
 export function describeGrowth(growthPercent: number, release: CatalogRelease): string {
-  const change = `${growthPercent < 0 ? 'shrink' : 'grow'} ${Math.abs(growthPercent)}%`;
+  const change = describeChange(growthPercent);
   return (
     `Employment is projected to ${change} from ${release.projectionStartYear} to ` +
     `${release.projectionEndYear}, against ${release.allCareersGrowthPercent}% growth for all US jobs.`

@@ -21,6 +21,13 @@ function listLicenseTitles(career: CareerRecord): string[] {
   return career.requirements.filter(({ kind }) => kind === 'license').map(({ title }) => title);
 }
 
+/** A license requires the certificate itself, so some college is no alternative there. */
+function describeEntryEducation({ figures, isLicenseRequired }: CareerRecord): string {
+  return figures.educationLevel === 'certificate' && isLicenseRequired
+    ? 'a certificate'
+    : EDUCATION_PHRASES[figures.educationLevel];
+}
+
 /** What entering `nextRole` takes beyond what `career` already required. */
 export function describeAdditionalRequirement(
   career: CareerRecord,
@@ -30,8 +37,9 @@ export function describeAdditionalRequirement(
   const heldLicenses = listLicenseTitles(career);
   const requirements = [
     compareEducationLevels(educationLevel, career.figures.educationLevel) > 0 &&
-      EDUCATION_PHRASES[educationLevel],
+      describeEntryEducation(nextRole),
     trainingLevel === 'apprenticeship' && 'an apprenticeship',
+    trainingLevel === 'residency' && 'an internship or residency',
     listLicenseTitles(nextRole).some((title) => !heldLicenses.includes(title)) &&
       (heldLicenses.length > 0 ? 'its own license' : 'a license'),
     experienceLevel === 'under_five_years' && 'related experience',

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { requireCounselor } from '../../domain/careers/catalog.ts';
 import { sortPlanSteps } from '../../domain/plans/sortPlanSteps.ts';
-import { AppError } from '../../errors.ts';
+import { AppError, createNotFoundError } from '../../errors.ts';
+import { hasMessage } from '../../repositories/messages.ts';
 import {
   deletePlan,
   insertPlan,
@@ -52,6 +53,8 @@ export async function createPlan(
       ({ sourceMessageId }) => sourceMessageId === request.sourceMessageId,
     );
     if (alreadySavedPlan) return alreadySavedPlan;
+    if (plan.sourceMessageId && !(await hasMessage(transaction, userId, plan.sourceMessageId)))
+      throw createNotFoundError('message', plan.sourceMessageId);
     if (plans.length >= MAX_PLAN_COUNT)
       throw new AppError('plan_limit_reached', `A user can have at most ${MAX_PLAN_COUNT} plans`);
     await insertPlan(transaction, userId, plan);
