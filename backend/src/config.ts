@@ -39,7 +39,9 @@ function createConfigReader<Config>(
   schema: z.ZodType<Config>,
 ): (environment: NodeJS.ProcessEnv) => Config {
   return (environment) => {
-    const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value?.trim());
+    const nonEmptyEntries = Object.entries(environment)
+      .map(([name, value]) => [name, value?.trim()])
+      .filter(([, value]) => value);
     const result = schema.safeParse(Object.fromEntries(nonEmptyEntries), {
       error: (issue) => (issue.input === undefined ? 'is required' : undefined),
     });
@@ -55,6 +57,14 @@ export const readDatabaseConfig = createConfigReader(databaseEnvironmentSchema);
 export const readModelConfig = createConfigReader(modelEnvironmentSchema);
 export const readMailConfig = createConfigReader(mailEnvironmentSchema);
 export const readServerConfig = createConfigReader(serverEnvironmentSchema);
-export const readProductionConfig = createConfigReader(
-  databaseEnvironmentSchema.and(modelEnvironmentSchema).and(serverEnvironmentSchema),
-);
+
+/** Checks every variable at once, so that one error names all that are missing. */
+export function readProductionConfig(
+  environment: NodeJS.ProcessEnv,
+): DatabaseConfig & ModelConfig & ServerConfig {
+  const schema = databaseEnvironmentSchema.and(modelEnvironmentSchema).and(serverEnvironmentSchema);
+  const readConfig = createConfigReader(
+    environment.SMTP_URL ? schema.and(mailEnvironmentSchema) : schema,
+  );
+  return readConfig(environment);
+}

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { listOperationCases, sendValidRequest } from '../../../test/apiOperations.ts';
+import { createPopulatedUser } from '../../../test/createPopulatedUser.ts';
+import { addFact, MIN_SALARY_FACT } from '../../../test/memoryFixtures.ts';
+import { selectAllUserRows, selectUserRows } from '../../../test/tableRows.ts';
+import { useTestServer } from '../../../test/useTestServer.ts';
+
+const server = useTestServer();
+
+/** These add rows when they are repeated, up to a limit that has its own test. */
+const COUNT_LIMITED_OPERATIONS = [
+  'POST /auth/signin',
+  'POST /memory',
+  'POST /plans',
+  'POST /conversations',
+  'POST /conversations/{id}/messages',
+];
+
+async function countUserRows(userId) {
+  return Object.values(await selectAllUserRows(server, userId)).flat().length;
+}
+
+describe('the storage of one user', () => {
+  it.each(
+    listOperationCases(
+      ({ name, method }) => method !== 'GET' && !COUNT_LIMITED_OPERATIONS.includes(name),
+    ),
+  )('gains no row when %s is repeated', async (_name, operation) => {
+    const user = await createPopulatedUser(server);
+    await sendValidRequest(user, operation, user);
+    const expectedRowCount = await countUserRows(user.id);
+
+    await sendValidRequest(user, operation, user);
+
+    expect(await countUserRows(user.id)).toBe(expectedRowCount);
+  });
+
+  it('holds one replaced fact however often a value changes', async () => {
+    const user = await server.createUser();
+
+    for (const value of ['50k', '60k', '70k', '80k'])
+      await addFact(user, { ...MIN_SALARY_FACT, value });
+
+    expect(await selectUserRows(server, 'replaced_facts', user.id)).toHaveLength(1);
+  });
+
+  it('holds at most 2,000 conversations', async () => {
+    const user = await server.createUser();
+    const createRow = () => [
+      randomUUID(),
+      user.id,
+      'general',
+      server.clock.now(),
+      server.clock.now(),
+    ];
+    await server.pool.query(
+      'INSERT INTO conversations (id, user_id, counselor_id, created_at, last_message_at) VALUES ?',
+      [Array.from({ length: 2_000 }, createRow)],
+    );
+
+    const { body } = await user.post('/conversations', { counselorId: 'general' });
+
+    expect(body.error.code).toBe('conversation_limit_reached');
+  });
+
+  it.each([
+    ['ordinary', 'Hello'],
+    ['crisis', 'I want to kill myself'],
+  ])('gains at most 60 %s turns a day', async (_kind, text) => {
+    const user = await server.createUser();
+    const conversationId = await user.createConversation();
+
+    for (let count = 0; count < 62; count++) await user.sendMessage(conversationId, text);
+
+    expect(await selectUserRows(server, 'messages', user.id)).toHaveLength(2 * 60);
+  });
+});
