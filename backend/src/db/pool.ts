@@ -13,6 +13,8 @@ export function getConnectionOptions(config: DatabaseConfig): ConnectionOptions 
   return {
     uri: config.DATABASE_URL,
     ssl: isTlsEnabled ? { rejectUnauthorized: true, verifyIdentity: true } : undefined,
+    // MySQL 8 needs this for a password login without TLS, which is off only on a trusted network.
+    allowPublicKeyRetrieval: !isTlsEnabled,
     timezone: 'Z',
     jsonStrings: true,
   };

@@ -53,9 +53,12 @@ export async function streamModelReply(
       if (forwarder.isCrisis()) return { isCrisis: true };
     }
     forwarder.flushText();
-    return { isCrisis: false, output };
+    return { isCrisis: forwarder.isCrisis(), output };
   } catch (error) {
     if (error instanceof SelfHarmFilterError) return { isCrisis: true };
+    // The batch that was not yet parsed can hold `isCrisis`, which takes priority over a failure.
+    forwarder.flushBatch();
+    if (forwarder.isCrisis()) return { isCrisis: true };
     controller.signal.throwIfAborted();
     if (error instanceof AppError) throw error;
     logger.warn({ error }, 'Model request failed');

@@ -8,6 +8,8 @@ const BATCH_INTERVAL_MS = 50;
 interface TextForwarder {
   /** Takes the model's whole output so far. */
   updateOutput(output: string): void;
+  /** Parses and forwards the current batch now. An incomplete amount is still held back. */
+  flushBatch(): void;
   /** Forwards everything that is still held back. */
   flushText(): void;
   cancelBatch(): void;
@@ -48,6 +50,7 @@ export function createTextForwarder(
       if (hasEmittedText) batchTimer ??= setTimeout(() => forwardText(false), BATCH_INTERVAL_MS);
       else forwardText(false);
     },
+    flushBatch: () => forwardText(false),
     flushText: () => forwardText(true),
     cancelBatch,
     isCrisis: reader.isCrisis,
