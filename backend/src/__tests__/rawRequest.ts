@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto';
+import { connect } from 'node:net';
+import { onTestFinished } from 'vitest';
+import type { ApiClient } from '../../test/ApiClient.ts';
+
+/** Opens a keep-alive connection that reads nothing until it has a `data` listener. */
+export function openRawConnection({ baseUrl, token }: ApiClient) {
+  const { hostname, port } = new URL(baseUrl);
+  const socket = connect(Number(port), hostname);
+  socket.on('error', () => socket.destroy());
+  onTestFinished(() => void socket.destroy());
+
+  function writeSendRequest(conversationId: string) {
+    const body = JSON.stringify({ id: randomUUID(), text: 'Hello' });
+    const headerLines = [
+      `POST /conversations/${conversationId}/messages HTTP/1.1`,
+      `Host: ${hostname}`,
+      `Authorization: Bearer ${token}`,
+      `Content-Length: ${body.length}`,
+    ];
+    socket.write([...headerLines, '', body].join('\r\n'));
+  }
+  return { socket, writeSendRequest };
+}
