@@ -1,0 +1,1 @@
+export { CareersScreen as default } from '../../src/screens/careers/CareersScreen';

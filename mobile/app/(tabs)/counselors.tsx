@@ -1,0 +1,1 @@
+export { CounselorsScreen as default } from '../../src/screens/counselors/CounselorsScreen';

@@ -1,0 +1,1 @@
+export { CareerScreen as default } from '../../src/screens/careers/CareerScreen';

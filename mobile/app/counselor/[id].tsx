@@ -1,0 +1,1 @@
+export { CounselorScreen as default } from '../../src/screens/counselors/CounselorScreen';

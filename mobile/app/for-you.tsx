@@ -1,0 +1,1 @@
+export { ForYouScreen as default } from '../src/screens/careers/ForYouScreen';

@@ -1,0 +1,36 @@
+import type { CareerCategory, EducationLevel, GrowthOutlook } from '../generated/api';
+
+export const CATEGORY_LABELS: Record<CareerCategory, string> = {
+  agriculture: 'Agriculture and nature',
+  arts_media: 'Arts and media',
+  business_finance: 'Business and finance',
+  education: 'Education',
+  healthcare: 'Healthcare',
+  hospitality_services: 'Hospitality and services',
+  law_public_safety: 'Law and public safety',
+  manufacturing: 'Manufacturing',
+  office_support: 'Office support',
+  sales_marketing: 'Sales and marketing',
+  science_engineering: 'Science and engineering',
+  skilled_trades: 'Skilled trades',
+  social_services: 'Social services',
+  technology: 'Technology',
+  transportation: 'Transportation',
+};
+
+export const EDUCATION_LABELS: Record<EducationLevel, { short: string; full: string }> = {
+  none: { short: 'No diploma', full: 'No diploma' },
+  high_school: { short: 'High school', full: 'High school diploma' },
+  certificate: { short: 'Certificate', full: 'Certificate or some college' },
+  associate: { short: 'Associate’s', full: 'Associate’s degree' },
+  bachelor: { short: 'Bachelor’s', full: 'Bachelor’s degree' },
+  master: { short: 'Master’s', full: 'Master’s degree' },
+  doctorate: { short: 'Doctorate', full: 'Doctoral or professional degree' },
+};
+
+export const OUTLOOK_LABELS: Record<GrowthOutlook, string> = {
+  declining: 'Declining',
+  stable: 'Stable',
+  growing: 'Growing',
+  fast_growing: 'Fast growing',
+};

@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+import { TabScreen } from '../../components/ui';
+
+export function CareersScreen(): ReactElement {
+  return <TabScreen title="Careers" />;
+}

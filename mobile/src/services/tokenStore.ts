@@ -1,0 +1,16 @@
+import * as SecureStore from 'expo-secure-store';
+
+export interface TokenStore {
+  getToken: () => Promise<string | null>;
+  setToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+}
+
+const TOKEN_KEY = 'sessionToken';
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const secureTokenStore: TokenStore = {
+  getToken: () => SecureStore.getItemAsync(TOKEN_KEY, OPTIONS),
+  setToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token, OPTIONS),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY, OPTIONS),
+};
