@@ -28,7 +28,7 @@ const NEARBY_INTEREST_BONUS = 0.2;
 /** Bundled careers are the better known ones and have the fuller profiles. */
 const BUNDLED_BONUS = 0.025;
 const STEP_DOWN_PENALTY = 0.19;
-/** For a role that leads to a job the user has had, as practical nurse leads to registered nurse. */
+/** For a role that leads to a job the user has had, as practical nurse does to registered nurse. */
 const PREVIOUS_ROLE_PENALTY = 0.15;
 const MISSING_EXPERIENCE_PENALTY = 0.03;
 const GRADUATE_SCHOOL_PENALTY = 0.06;

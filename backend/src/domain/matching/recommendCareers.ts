@@ -4,7 +4,7 @@ import { limitNameSchema, type LimitName } from '../../schemas/fit.ts';
 import { assessFit, type FitAssessment } from './assessFit.ts';
 import { isSuggestible } from './isSuggestible.ts';
 import { listBrokenLimitNames } from './limits.ts';
-import type { CareerEntry, MatchingIndex } from './matchingIndex.ts';
+import type { MatchingIndex } from './matchingIndex.ts';
 import { computeRankScore, RANKING_WEIGHTS } from './rankScore.ts';
 import { selectVaried } from './selectVaried.ts';
 import { estimateTraining, getTotalMonths } from './training.ts';

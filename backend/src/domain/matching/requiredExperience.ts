@@ -12,8 +12,8 @@ const MIN_JOB_MONTHS = { none: 0, under_five_years: 12, five_years_or_more: 36 }
 /** The assumed time to gain each level of experience from nothing. */
 const EXPERIENCE_MONTHS = { none: 0, under_five_years: 36, five_years_or_more: 60 };
 const CHIEF_EXECUTIVE_BLS_CODE = '11-1011';
-/** Its experience is flight hours, which no merely related job gives. */
-const AIRLINE_PILOT_BLS_CODE = '53-2011';
+/** Airline pilot and detective: no merely related job gives flight hours or patrol years. */
+const SPECIFIC_EXPERIENCE_CAREER_IDS = ['53-2011.00', '33-3021.00'];
 
 /** Roles reached after years in a graduate profession: IT manager, art director, judge. */
 function isSeniorRole({ career: { figures } }: CareerEntry): boolean {
@@ -36,7 +36,7 @@ function isQualifyingJob(job: Job, target: CareerEntry): boolean {
   if (job.months !== null && job.months < MIN_JOB_MONTHS[target.career.figures.experienceLevel])
     return false;
   if (isNextRole(job.entry, target)) return true;
-  if (isPromotionOnly(target) || target.career.figures.blsCode === AIRLINE_PILOT_BLS_CODE)
+  if (isPromotionOnly(target) || SPECIFIC_EXPERIENCE_CAREER_IDS.includes(target.career.id))
     return false;
   const isSameCategory = job.entry.career.category === target.career.category;
   if (isSeniorRole(target)) return isSameCategory && isRelatedCareer(job.entry, target);

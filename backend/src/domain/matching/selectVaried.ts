@@ -9,6 +9,14 @@ interface Candidate {
   leadingInterest: Topic | null;
 }
 
+interface QueueItem {
+  candidate: Candidate;
+  blsCode: string;
+  /** The total for the first `comparedCount` selected careers. */
+  penalty: number;
+  comparedCount: number;
+}
+
 /** What a candidate loses for each selected career that it resembles in that way. */
 const SAME_CATEGORY_PENALTY = 0.02;
 const SAME_SOC_GROUP_PENALTY = 0.05;
@@ -34,26 +42,23 @@ function getRepetitionPenalty(candidate: Candidate, selected: Candidate): number
   );
 }
 
-function isSameBlsRow(first: Candidate, second: Candidate): boolean {
-  return first.entry.career.figures.blsCode === second.entry.career.figures.blsCode;
-}
-
-/** `candidates` must be sorted by `rankScore`, highest first. */
+/** `queue` must be sorted by `rankScore`, highest first. Updates the items that it visits. */
 function findNextCandidate(
-  candidates: Candidate[],
+  queue: QueueItem[],
   selection: Candidate[],
   varietyWeight: number,
 ): Candidate | null {
   let bestCandidate: Candidate | null = null;
   let bestScore = -Infinity;
-  for (const candidate of candidates) {
+  for (const item of queue) {
+    const { candidate } = item;
     if (candidate.rankScore <= bestScore) break;
-    if (selection.some((selected) => isSameBlsRow(candidate, selected))) continue;
-    const penalty = selection.reduce(
-      (sum, selected) => sum + getRepetitionPenalty(candidate, selected),
-      0,
-    );
-    const score = candidate.rankScore - varietyWeight * Math.min(penalty, MAX_REPETITION_PENALTY);
+    for (const selected of selection.slice(item.comparedCount)) {
+      item.penalty += getRepetitionPenalty(candidate, selected);
+    }
+    item.comparedCount = selection.length;
+    const score =
+      candidate.rankScore - varietyWeight * Math.min(item.penalty, MAX_REPETITION_PENALTY);
     if (score > bestScore) {
       bestCandidate = candidate;
       bestScore = score;
@@ -71,14 +76,21 @@ export function selectVaried(
   limit: number,
   varietyWeight: number,
 ): CareerEntry[] {
-  const sortedCandidates = candidates.toSorted(
-    (first, second) => second.rankScore - first.rankScore,
-  );
+  let queue = candidates
+    .toSorted((first, second) => second.rankScore - first.rankScore)
+    .map((candidate): QueueItem => ({
+      candidate,
+      blsCode: candidate.entry.career.figures.blsCode,
+      penalty: 0,
+      comparedCount: 0,
+    }));
   const selection: Candidate[] = [];
   while (selection.length < limit) {
-    const candidate = findNextCandidate(sortedCandidates, selection, varietyWeight);
+    const candidate = findNextCandidate(queue, selection, varietyWeight);
     if (!candidate) break;
     selection.push(candidate);
+    const { blsCode } = candidate.entry.career.figures;
+    queue = queue.filter((item) => item.blsCode !== blsCode);
   }
   return selection.map(({ entry }) => entry);
 }
