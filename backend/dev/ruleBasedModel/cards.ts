@@ -5,7 +5,7 @@ import { INTEREST_TYPE_ADJECTIVES } from '../../src/domain/memory/typedFacts.ts'
 import type { ContextCareer } from '../../src/domain/replies/replyContext.ts';
 import type { ModelSuggestion } from '../../src/schemas/modelOutput.ts';
 import type { Turn } from './turn.ts';
-import { joinSentences, joinWithAnd, lowerCaseFirstLetter } from './wording.ts';
+import { formatTopic, joinSentences, joinWithAnd, lowerCaseFirstLetter } from './wording.ts';
 
 export const MAX_CARD_COUNT = 3;
 const MAX_EVIDENCE_COUNT = 2;
@@ -35,12 +35,10 @@ function listEvidence({ profile }: Turn, { assessment }: ContextCareer): string[
   const reasons = assessment.reasons.map((reason) => reason.toLowerCase());
 
   function joinCitedLabels(topics: Topic[]): string {
-    const labels = topics
-      .map(({ label }) => label)
-      .filter((label) =>
-        reasons.some((reason) => ` ${reason} `.includes(` ${label.toLowerCase()} `)),
-      );
-    return joinWithAnd(labels.slice(0, MAX_EVIDENCE_COUNT));
+    const citedTopics = topics.filter(({ label }) =>
+      reasons.some((reason) => ` ${reason} `.includes(` ${label.toLowerCase()} `)),
+    );
+    return joinWithAnd(citedTopics.slice(0, MAX_EVIDENCE_COUNT).map(formatTopic));
   }
 
   const interests = joinCitedLabels(

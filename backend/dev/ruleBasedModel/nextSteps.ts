@@ -58,7 +58,10 @@ export function suggestNextStep(turn: Turn, subject: ContextCareer): OptionalTex
   const role = formatRole(subject);
   const options =
     subject.career === turn.profile.currentCareer
-      ? ['Want to see how you could advance from here?']
+      ? [
+          'Want to see how you could advance from here?',
+          'Ask a senior colleague how this matches what they see.',
+        ]
       : [
           !isAssessed && !isPlanned && `Want me to check your fit as ${role}?`,
           !isPlanned && `Want me to make a plan for becoming ${role}?`,

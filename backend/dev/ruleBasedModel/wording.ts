@@ -1,3 +1,4 @@
+import type { Topic } from '../../src/domain/matching/facts/topics.ts';
 import { formatJobTitle, lowerCaseWords } from '../../src/domain/matching/wording.ts';
 import type { ContextCareer } from '../../src/domain/replies/replyContext.ts';
 import type { OptionalText } from './replyDraft.ts';
@@ -35,4 +36,12 @@ export function formatName({ career }: ContextCareer): string {
 /** "a registered nurse" */
 export function formatRole({ career }: ContextCareer): string {
   return formatJobTitle(career.title);
+}
+
+/** The topic's label, as it follows "interest in": "design", "being an electrician". */
+export function formatTopic({ label, namedEntry }: Topic): string {
+  const titles = namedEntry ? [namedEntry.career.title, ...namedEntry.career.alternateTitles] : [];
+  return titles.some((title) => title.toLowerCase() === label.toLowerCase())
+    ? `being ${formatJobTitle(label)}`
+    : label;
 }

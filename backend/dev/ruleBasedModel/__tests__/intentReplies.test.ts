@@ -26,6 +26,12 @@ describe('suggestions', () => {
     );
   });
 
+  it('says what its suggestions rest on', () => {
+    expect(getReply(SUGGEST, { facts: NURSE_FACTS }).text).toMatch(
+      /^Going by your work as a registered nurse/,
+    );
+  });
+
   it('acknowledges both limits', () => {
     const { text } = getReply(SUGGEST, {
       facts: [createTypedFact('minSalary', 60_000), ONE_YEAR_LIMIT],
@@ -134,6 +140,13 @@ describe('comparison', () => {
     });
 
     expect(comparison.sources.map(({ title }) => title)).toEqual(listCardTitles(offer));
+  });
+
+  it.each([
+    ['which pays more, welder or lawyer', 'Lawyer comes out ahead'],
+    ['which pays more, actor or lawyer', 'don’t compare directly'],
+  ])('answers "%s"', (question, expectedText) => {
+    expect(getReply(question).text).toContain(expectedText);
   });
 
   it('asks for a second career', () => {

@@ -68,7 +68,7 @@ function draftLevels(turn: Turn, current: ContextCareer): ReplyDraft {
   const suitableRoles = nextRoles.filter(
     ({ assessment }) => !assessment.isDisliked && assessment.brokenLimits.length === 0,
   );
-  const shownRoles = sortByFit(suitableRoles).slice(0, MAX_CARD_COUNT);
+  const shownRoles = sortByFit(suitableRoles.slice(0, MAX_CARD_COUNT));
   const levels = listHigherLevels(current.career, turn.profile.currentJobTitle).map(
     ({ title, requirement }) => `**${title}.** ${requirement}`,
   );

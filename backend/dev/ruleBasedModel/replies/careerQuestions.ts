@@ -38,7 +38,7 @@ const QUESTION_TOPICS: QuestionTopic[] = [
   },
   {
     pattern:
-      /\b(pays?|paid|paying|salar(y|ies)|wages?|earn\w*|income|money)\b|\b(what|wat|much) (\S+ ){1,5}makes?\b/,
+      /\b(pays?|paid|paying|salar(y|ies)|wages?|earn\w*|income|money)\b|\b(what|wat|much) (\S+ ){1,5}mak(es?|ing)\b/,
     describeCareer: answers.describeSalary,
     summarizeCareer: formatMedian,
   },

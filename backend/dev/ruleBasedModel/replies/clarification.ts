@@ -12,7 +12,7 @@ export const CAPABILITY_LIST = formatBullets([
   'Help with résumés, interviews and negotiating',
 ]);
 
-export const UNLISTED_CAREER_DRAFT: ReplyDraft = {
+const UNLISTED_CAREER_DRAFT: ReplyDraft = {
   paragraphs: [
     'I have no data on that career, and I’d rather not guess. Try a more common name for it, or search the Careers tab for something close.',
   ],

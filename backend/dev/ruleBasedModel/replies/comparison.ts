@@ -67,6 +67,24 @@ function describeTradeOff(best: ContextCareer, alternative: ContextCareer): Opti
   return advantages && `The trade-off is that ${formatName(alternative)} ${advantages}.`;
 }
 
+function draftSalaryRanking(turn: Turn, subjects: ContextCareer[]): ReplyDraft {
+  const highest = subjects.reduce((best, subject) =>
+    subject.salary.median > best.salary.median ? subject : best,
+  );
+  const isComparable = subjects.every(({ salary }) => salary.period === highest.salary.period);
+  return {
+    paragraphs: [
+      isComparable
+        ? `${highest.career.title} comes out ahead on pay:`
+        : 'Hourly work is often not full-time, so these figures don’t compare directly:',
+      formatBullets(
+        subjects.map((subject) => `**${subject.career.title}:** ${formatMedian(subject)}`),
+      ),
+      suggestNextStep(turn, highest),
+    ],
+  };
+}
+
 export function draftComparison(turn: Turn): ReplyDraft {
   const subjects = listComparedCareers(turn);
   const isCurrent = ({ career }: ContextCareer): boolean => career === turn.profile.currentCareer;
@@ -81,6 +99,8 @@ export function draftComparison(turn: Turn): ReplyDraft {
         `I found ${formatName(best)}, but no second career. Which one should I compare it with?`,
       ],
     };
+  if (/\bpays (more|better|best|(the )?most)\b/.test(turn.text))
+    return draftSalaryRanking(turn, subjects);
   const advantages = describeAdvantages(best, alternative);
   return {
     paragraphs: [

@@ -30,7 +30,7 @@ function describeVerdict(turn: Turn, subject: ContextCareer): string {
   return joinSentences(
     turn.statements.length > 0 && turn.earlierReplies.length > 0 && 'Thanks, that helps.',
     `**${title}** ${VERDICTS[getFitLabel(getFitScore(subject))]}.`,
-    describeEvidence(turn, subject),
+    !isLowFit(subject) && describeEvidence(turn, subject),
   );
 }
 

@@ -58,7 +58,7 @@ export function draftStatementAnswer(turn: Turn): ReplyDraft | null {
   const hasNewDirection = statements.some(({ category }) =>
     DIRECTION_CATEGORIES.includes(category),
   );
-  if (hasNewDirection && turn.profile.isPersonalized) return draftSuggestions(turn);
+  if (hasNewDirection && turn.profile.basis !== 'none') return draftSuggestions(turn);
 
   const isJobStated = statements.some(({ attribute }) => attribute === 'currentJobTitle');
   return {

@@ -33,6 +33,7 @@ const SMALL_TALK_RULES: [RegExp, (turn: Turn) => string[]][] = [
       'That’s fine: reacting is easier than inventing. Try the interest quiz on the Careers tab, or tell me one thing you’d hate doing and I’ll rule it out.',
     ],
   ],
+  [/\bwhats (my |the )?next\b/, () => [`Start with a short list to react to. ${SUGGESTION_OFFER}`]],
   [
     /^(no+|nope|nah|none|not (now|yet|really)|maybe later)( thanks)?\W*$/,
     () => ['No problem. Ask me about any career whenever you’re ready.'],

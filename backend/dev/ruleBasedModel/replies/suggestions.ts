@@ -8,7 +8,7 @@ import { describeRegionCaveat } from '../figures.ts';
 import { askForMissingFact } from '../nextSteps.ts';
 import type { OptionalText, ReplyDraft } from '../replyDraft.ts';
 import { findUnusedSentence, type Turn } from '../turn.ts';
-import { joinSentences, joinWithAnd } from '../wording.ts';
+import { formatTopic, joinSentences, joinWithAnd } from '../wording.ts';
 
 const CAREER_COUNT_PHRASES = ['no careers', 'one career', 'two careers', 'three careers'];
 const MAX_NAMED_INTEREST_COUNT = 3;
@@ -65,9 +65,7 @@ function describeBasis({ profile, statements }: Turn): string {
   if (job && statedInterests.length === 0) {
     return `your work as ${formatJobTitle(job.label)}${interests.length > 0 ? ' and what you enjoy' : ''}`;
   }
-  const labels = (statedInterests.length > 0 ? statedInterests : interests).map(
-    ({ label }) => label,
-  );
+  const labels = (statedInterests.length > 0 ? statedInterests : interests).map(formatTopic);
   if (labels.length > 0)
     return `your interest in ${joinWithAnd(labels.slice(0, MAX_NAMED_INTEREST_COUNT))}`;
   return profile.interestScores ? 'your quiz result' : 'what you’ve told me';
@@ -81,7 +79,7 @@ function introduceSuggestions(turn: Turn, subjects: ContextCareer[]): string {
       ? 'With that counted in, these still come out on top.'
       : 'These still come out on top. Ask for “other options” to see more.';
   }
-  if (!turn.profile.isPersonalized)
+  if (turn.profile.basis === 'none')
     return `I don’t know much about you yet, so this is a first guess: ${careers} to react to.`;
   if (
     detectSuggestionCriteria(turn.text).excludesEarlierCareers &&

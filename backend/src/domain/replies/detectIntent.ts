@@ -41,7 +41,7 @@ const INTENT_PATTERNS: [MessageIntent, RegExp[]][] = [
       /\b(what|which) (\S+ ){0,2}(career|job|work|field|trade)( path)? (should|would|could|can|might|fits|suits|pays|is (right|best|good))\b/,
       /\bwhat (else )?(should|could|can) i (do with|do for (a living|work)|do instead|become|be\W*$)/,
       /\b(what else (could|can|is there)|what are my options|what would i be good at)\b/,
-      /\b((change|switch) careers|career change|new career|something different|want to work (in|with|outside|outdoors))\b/,
+      /\b((change|switch) careers|career change|(looking for|need|want) a change|new career|something different|want to work (in|with|outside|outdoors))\b/,
       /\b(dont know|dunno|idk|no idea|no clue|not sure) what (i want to|i wanna|to) (be\b|study|do\b(?! about))/,
       /\b((find|choose|pick) an? career|should be my career|what (job|career) i want|what(s| is) (a good|the best) (job|career)|(highest|best)[- ]paying|need a (new )?job)\b/,
       /^(\S+ ){0,3}a way in\W*$|\bhow can i (help (people|others|kids|animals)|work with)\b/,

@@ -153,7 +153,8 @@ function inferIntent(
   const text = normalizeRequest(messageText);
   const previousReply = earlierReplies.at(-1);
   const openRequest = OPEN_REQUEST_PATTERN.exec(text);
-  const isOpeningRequest = !previousReply && openRequest?.index === 0;
+  const isOpeningRequest =
+    openRequest?.index === 0 && earlierReplies.every(({ careerIds }) => careerIds.length === 0);
   if (openRequest && !hasCareers && (hasStatements || isOpeningRequest)) return 'suggest_careers';
 
   const hasSuggested = earlierReplies.some(({ suggestions }) => suggestions !== null);

@@ -17,8 +17,10 @@ import type { SuggestionCriteria } from './detectIntent.ts';
 import { isQuestion, type Interpretation } from './interpretMessage.ts';
 import type { CareerRelation, ContextCareer } from './replyContext.ts';
 
-/** How far down the ranking a request's criteria are applied. */
-const CANDIDATE_COUNT = 60;
+// The cost of a ranking grows faster than its length, so it is only as long as the message needs.
+const FILTERED_CANDIDATE_COUNT = 40;
+const REORDERED_CANDIDATE_COUNT = 15;
+
 /** The least annual median of a career that "pays well". */
 const MIN_HIGH_SALARY = 70_000;
 /** A new fact in one of these categories changes which careers are worth showing. */
@@ -29,6 +31,8 @@ const NEW_DIRECTION_CAREER_COUNT = 3;
 const STARTING_ROLE_PATTERN = /\b(as an?|for an?|from|after|lead\W*$)/i;
 const GOAL_ROLE_PATTERN = /\b(up|advance|promoted|promotion|get) (to|into)\b/i;
 const DISCUSSED_ROLE_PATTERN = /\b((it|that|this) lead|from (there|that)|after that)\b/i;
+const OWN_CAREER_PATTERN =
+  /\b(my (job|role|field|profession)|should i (be )?(mak|earn)|underpaid|a raise)/i;
 const CURRENT_ROLE_PATTERN = /\b((my|current) (job|role|one)|what i do|staying)\b/i;
 
 interface SelectionInput extends Interpretation {
@@ -91,11 +95,16 @@ function sortByStatedInterests(
   return careers.toSorted((first, second) => Number(isMatch(second)) - Number(isMatch(first)));
 }
 
+function getCandidateCount({ criteria, statedFacts }: SelectionInput): number {
+  if (Object.values(criteria).some(Boolean)) return FILTERED_CANDIDATE_COUNT;
+  return statedFacts.length > 0 ? REORDERED_CANDIDATE_COUNT : MAX_CONTEXT_CAREER_COUNT;
+}
+
 function selectRecommended(input: SelectionInput): Selection {
   const { catalog, counselor, profile, criteria } = input;
   const topicCareers = findMentionedCareers(catalog.searchIndex, criteria.topic ?? '');
   const { recommendations, blockingLimits } = recommendCareers(catalog.matchingIndex, profile, {
-    limit: CANDIDATE_COUNT,
+    limit: getCandidateCount(input),
     categories:
       topicCareers.length > 0
         ? topicCareers.map((career) => career.category)
@@ -159,8 +168,16 @@ function selectForComparison(
   return createSelection(careers.slice(0, 2));
 }
 
+/** True for "How much should I be making?" and "Will AI take my job?". */
+function isAboutOwnCareer({ messageText }: SelectionInput): boolean {
+  return isQuestion(messageText) && OWN_CAREER_PATTERN.test(messageText);
+}
+
 /** A new interest, goal or skill brings in the careers that it points to. */
 function selectForOpenMessage(input: SelectionInput, discussed: SelectedCareer[]): Selection {
+  const { currentCareer } = input.profile;
+  if (currentCareer && isAboutOwnCareer(input))
+    return createSelection(assignRelation('requested', [currentCareer]));
   if (discussed.length === 0) return selectRecommended(input);
   const hasNewDirection = input.statedFacts.some(({ category }) =>
     DIRECTION_CATEGORIES.includes(category),

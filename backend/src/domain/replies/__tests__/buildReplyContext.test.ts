@@ -138,6 +138,7 @@ describe('careers from the conversation', () => {
 
   it.each([
     ['What does it pay?', ['discussed: Electrician']],
+    ['How much should I be making?', ['requested: Registered nurse']],
     ['Compare it with lawyer', ['requested: Lawyer', 'discussed: Electrician']],
     ['Compare lawyer with my job', ['requested: Lawyer', 'current_role: Registered nurse']],
   ])('selects the careers of "%s"', (text, expectedCareers) => {
