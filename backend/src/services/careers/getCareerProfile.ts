@@ -5,7 +5,11 @@ import { buildUserProfile } from '../../domain/matching/userProfile.ts';
 import { selectFitScores } from '../../repositories/fitScores.ts';
 import { selectFacts } from '../../repositories/memoryFacts.ts';
 import type { CareerProfile } from '../../schemas/careers.ts';
+import type { FactCategory } from '../../schemas/memory.ts';
 import type { Dependencies } from '../dependencies.ts';
+
+/** The categories that decide the region and `isEducationMet`. */
+const BACKGROUND_CATEGORIES: FactCategory[] = ['demographics', 'experience', 'skills'];
 
 export async function getCareerProfile(
   { pool, getCatalog }: Dependencies,
@@ -20,7 +24,11 @@ export async function getCareerProfile(
     selectFacts(pool, userId),
     selectFitScores(pool, userId, careerId),
   ]);
-  const profile = buildUserProfile(matchingIndex, facts);
+  // Matching facts to careers is the slow part of this request, and only a fit needs them all.
+  const profile = buildUserProfile(
+    matchingIndex,
+    storedScore ? facts : facts.filter(({ category }) => BACKGROUND_CATEGORIES.includes(category)),
+  );
   return {
     ...buildCareerProfile(catalog, career, requestedRegion ?? profile.region),
     fit: storedScore ? describeCareerFit(matchingIndex, profile, career, storedScore) : null,
