@@ -6,7 +6,7 @@ import {
   openReplyStream,
   waitUntil,
 } from '../../test/replyHelpers.ts';
-import { selectRows } from '../db/queries.ts';
+import { selectUserRows } from '../../test/tableRows.ts';
 import { openRawConnection } from './rawRequest.ts';
 import { PROCESS_TEST_OPTIONS, useServerProcesses } from './serverProcess.ts';
 
@@ -67,19 +67,20 @@ describe('SIGTERM during a reply', PROCESS_TEST_OPTIONS, () => {
   });
 
   it('stores a reply whose client has disconnected', async () => {
-    const { instance, barrier, stream } = await startInstanceWithReply();
-    stream.closeConnection();
+    const instance = await startInstance();
+    const user = await instance.createUser();
+    const barrier = stallReplies();
+    const { socket, writeSendRequest } = openRawConnection(user);
+    writeSendRequest(await user.createConversation());
+    await barrier.reached;
+    socket.destroy();
 
     await startDraining(instance);
     barrier.release();
     await instance.exitCode;
 
-    const rows = await selectRows(
-      pool,
-      'SELECT status FROM messages WHERE reply_to_message_id = ?',
-      [stream.messageId],
-    );
-    expect(rows).toEqual([{ status: 'complete' }]);
+    const rows = await selectUserRows({ pool }, 'messages', user.id);
+    expect(rows.map(({ status }) => status)).toEqual(['complete', 'complete']);
   });
 
   it('starts no further reply on a keep-alive connection', async () => {

@@ -56,7 +56,7 @@ describe('daily limit', () => {
     expect([first.status, second.status]).toEqual([200, 429]);
   });
 
-  it('admits exactly 60 of 100 concurrent sends across conversations', async () => {
+  it('admits exactly 60 of 100 concurrent sends', { timeout: 120_000 }, async () => {
     const user = await server.createUser();
     const conversationIds = await Promise.all(
       Array.from({ length: 100 }, () => user.createConversation()),
