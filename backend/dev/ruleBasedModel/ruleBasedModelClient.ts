@@ -16,7 +16,7 @@ export function createRuleBasedModelClient(tokenIntervalMs: number): ModelClient
     async extractFacts({ messageText, precedingReplyText }, signal) {
       signal.throwIfAborted();
       return JSON.stringify({
-        facts: parseAnswerStatements(messageText, precedingReplyText ?? ''),
+        facts: parseAnswerStatements(messageText, precedingReplyText),
       });
     },
   };

@@ -128,7 +128,7 @@ export function createExtractionScenario(
     async findProblems({ modelClient, timeoutMs }) {
       const context = {
         messageText: text,
-        precedingReplyText: precedingReplyText ?? null,
+        precedingReplyText: precedingReplyText ?? '',
         knownFacts: facts.map(createMemoryFact),
       };
       const output = await modelClient.extractFacts(context, AbortSignal.timeout(timeoutMs));

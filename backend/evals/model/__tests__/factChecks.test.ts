@@ -5,7 +5,7 @@ import { createMemoryFact } from '../replyInput.ts';
 const knownFact = createMemoryFact({ category: 'interests', text: 'likes biking' });
 const context = {
   messageText: 'I like baking and live in Texas',
-  precedingReplyText: null,
+  precedingReplyText: '',
   knownFacts: [knownFact],
 };
 

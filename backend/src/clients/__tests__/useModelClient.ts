@@ -6,7 +6,7 @@ import { createChatCompletionsClient } from '../chatCompletionsClient.ts';
 
 export const MODEL_UNAVAILABLE = { code: 'model_unavailable' };
 
-const EXTRACTION_CONTEXT = { messageText: 'I hike', precedingReplyText: null, knownFacts: [] };
+const EXTRACTION_CONTEXT = { messageText: 'I hike', precedingReplyText: '', knownFacts: [] };
 
 /** The real client, connected to a loopback model server. */
 export async function useModelClient() {

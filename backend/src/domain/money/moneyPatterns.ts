@@ -1,4 +1,4 @@
-import { anyOf } from './anyOf.ts';
+import { anyOf } from '../text/anyOf.ts';
 import type { Period } from './constants.ts';
 import { NUMERAL, SPELLED_NUMBER } from './numbers.ts';
 

@@ -1,4 +1,4 @@
-import { anyOf } from './anyOf.ts';
+import { anyOf } from '../text/anyOf.ts';
 
 const UNITS = 'one two three four five six seven eight nine'.split(' ');
 const TEENS =

@@ -57,22 +57,22 @@ export function buildReplyContext(input: ReplyInput): ReplyContext {
   const { intent } = interpretation;
   const criteria = detectSuggestionCriteria(userMessage.text);
 
-  const topicFacts =
-    intent === 'suggest_careers' && criteria.topic
-      ? [createUntypedFactContent('interests', criteria.topic)]
-      : [];
-  const statedFacts = [...interpretation.statedFacts, ...topicFacts];
-  const profile = buildUserProfile(
-    catalog.matchingIndex,
-    statedFacts.reduce(applyStatedFact, facts),
-  );
+  const knownFacts = interpretation.statedFacts.reduce(applyStatedFact, facts);
+  const profile = buildUserProfile(catalog.matchingIndex, knownFacts);
 
+  // A requested topic steers this selection only. It is not a fact, so it changes no fit factor.
+  const topicFact =
+    intent === 'suggest_careers' && criteria.topic
+      ? createUntypedFactContent('interests', criteria.topic)
+      : null;
   const selection = selectContextCareers({
     ...interpretation,
-    statedFacts,
+    statedFacts: interpretation.statedFacts.concat(topicFact ?? []),
     catalog,
     counselor,
-    profile,
+    profile: topicFact
+      ? buildUserProfile(catalog.matchingIndex, [...knownFacts, topicFact])
+      : profile,
     criteria,
     earlierReplies,
     plan,

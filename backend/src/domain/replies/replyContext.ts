@@ -50,6 +50,6 @@ export interface ReplyContext {
 /** Everything that a model is given to extract facts from one message. */
 export interface ExtractionContext {
   messageText: string;
-  precedingReplyText: string | null;
+  precedingReplyText: string;
   knownFacts: MemoryFact[];
 }

@@ -1,4 +1,4 @@
-import { anyOf } from '../money/anyOf.ts';
+import { anyOf } from '../text/anyOf.ts';
 import { hasOtherSubject, isAboutWriter, isNegated } from './crisis/clauseContext.ts';
 import { DEATH_WISH_PHRASES } from './crisis/deathWishPhrases.ts';
 import { normalizeMessage } from './crisis/normalizeMessage.ts';

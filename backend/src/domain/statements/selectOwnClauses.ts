@@ -1,4 +1,4 @@
-import { anyOf } from '../money/anyOf.ts';
+import { anyOf } from '../text/anyOf.ts';
 import type { Clause } from './splitClauses.ts';
 
 /** "My goal is…" describes the writer; "my sister is…" does not. */

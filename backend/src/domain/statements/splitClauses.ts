@@ -1,4 +1,4 @@
-import { anyOf } from '../money/anyOf.ts';
+import { anyOf } from '../text/anyOf.ts';
 
 export interface Clause {
   /** The clause without its subject "I", contractions and filler words: "am good with numbers". */
@@ -45,7 +45,7 @@ const FILLER_WORD = anyOf(
 const OPENING_WORD = 'hi|hey|hello|well|ok|okay|yes|yeah|oh|btw|so|and|but|now|right now|then';
 const CLOSING_WORD = anyOf(
   'any ?more|a lot|(?:so|very|that) much|at all|as well|too|either|though|tho',
-  '(?:right )?now|these days|the most|one day|someday|eventually|lol|tbh|etc',
+  '(?:right )?now|these days|the most|one day|someday|eventually|lol|tbh|btw|etc',
 );
 
 /** Applied in order. */

@@ -49,7 +49,8 @@ export async function extractAndSaveFacts(
   const { modelClient, logger, config } = dependencies;
   const messageText = input.userMessage.text;
   const precedingReplyText =
-    input.earlierMessages.findLast(({ role }) => role === 'assistant')?.text ?? null;
+    input.earlierMessages.findLast(({ role }) => role === 'assistant')?.text ??
+    input.counselor.greeting;
   try {
     const output = await modelClient.extractFacts(
       { messageText, precedingReplyText, knownFacts },

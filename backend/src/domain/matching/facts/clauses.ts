@@ -1,6 +1,6 @@
 import type { FactCategory, FactContent } from '../../../schemas/memory.ts';
 import { parseSentiment } from '../../memory/sentiment.ts';
-import { anyOf } from '../../money/anyOf.ts';
+import { anyOf } from '../../text/anyOf.ts';
 import { collapseWhitespace } from '../../text/text.ts';
 
 /** `weakness` is "bad at math"; `neutral` is "doesn't mind blood" or "no experience in sales". */

@@ -1,4 +1,4 @@
-import { anyOf } from '../../money/anyOf.ts';
+import { anyOf } from '../../text/anyOf.ts';
 import { notAfter, skipWords, STATEMENT_END, THINK_ABOUT } from './phraseParts.ts';
 
 const OTHER_PERSON = anyOf(

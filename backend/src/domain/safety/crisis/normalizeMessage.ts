@@ -1,4 +1,4 @@
-import { anyOf } from '../../money/anyOf.ts';
+import { anyOf } from '../../text/anyOf.ts';
 
 /** Whole-word spellings and their standard form, applied in order. */
 const SPELLINGS: [source: string, replacement: string][] = [

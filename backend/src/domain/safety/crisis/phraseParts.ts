@@ -1,4 +1,4 @@
-import { anyOf } from '../../money/anyOf.ts';
+import { anyOf } from '../../text/anyOf.ts';
 
 /** Pattern sources, each matched against one line of normalizeMessage's output. */
 export interface CrisisPhrases {

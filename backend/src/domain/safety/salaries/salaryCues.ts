@@ -1,4 +1,4 @@
-import { anyOf } from '../../money/anyOf.ts';
+import { anyOf } from '../../text/anyOf.ts';
 
 // Cues are matched against the lower-case words of an amount's clause, separated by single spaces.
 

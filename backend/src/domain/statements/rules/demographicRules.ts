@@ -1,5 +1,5 @@
 import { ageBandSchema } from '../../../schemas/memory.ts';
-import { anyOf } from '../../money/anyOf.ts';
+import { anyOf } from '../../text/anyOf.ts';
 import { parseNumber, SPELLED_BELOW_HUNDRED } from '../../money/numbers.ts';
 import { findRegionCode, getRegionName, REGION_NAMES } from '../../regions/regions.ts';
 import type { StatementContent } from '../statement.ts';

@@ -1,4 +1,4 @@
-import { anyOf } from '../../money/anyOf.ts';
+import { anyOf } from '../../text/anyOf.ts';
 import { parseNumber, SPELLED_BELOW_HUNDRED } from '../../money/numbers.ts';
 import type { Groups } from './statementRule.ts';
 

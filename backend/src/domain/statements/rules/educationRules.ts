@@ -1,6 +1,6 @@
 import type { EducationLevel } from '../../../schemas/careerEnums.ts';
 import { EDUCATION_PHRASES } from '../../careers/education.ts';
-import { anyOf } from '../../money/anyOf.ts';
+import { anyOf } from '../../text/anyOf.ts';
 import type { StatementContent } from '../statement.ts';
 import { createRule, ITEM, type StatementRule } from './statementRule.ts';
 

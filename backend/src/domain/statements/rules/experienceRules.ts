@@ -1,4 +1,4 @@
-import { anyOf } from '../../money/anyOf.ts';
+import { anyOf } from '../../text/anyOf.ts';
 import { formatDuration } from '../../text/text.ts';
 import type { StatementContent } from '../statement.ts';
 import { DURATION, parseMonths } from './duration.ts';

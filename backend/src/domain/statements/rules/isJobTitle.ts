@@ -1,4 +1,4 @@
-import { anyOf } from '../../money/anyOf.ts';
+import { anyOf } from '../../text/anyOf.ts';
 
 /** The last word of a job title: an agent noun, or one of the common titles without such a suffix. */
 const JOB_NOUN_PATTERN = new RegExp(

@@ -1,6 +1,6 @@
 import { maxTrainingMonthsSchema } from '../../../schemas/memory.ts';
 import { formatSalary } from '../../careers/salary.ts';
-import { anyOf } from '../../money/anyOf.ts';
+import { anyOf } from '../../text/anyOf.ts';
 import { findMoneyAmounts } from '../../money/findMoneyAmounts.ts';
 import { convertToAnnualSalary } from '../../money/parseAnnualSalary.ts';
 import { formatDuration } from '../../text/text.ts';
@@ -65,6 +65,7 @@ const TRAINING_LIMITS = [
 ];
 const NO_TRAINING = anyOf(
   'can not (?:afford to )?(?:retrain|go back to (?:school|college))',
+  `can not (?:do|afford) (?:any )?more ${TRAINING}`,
   `(?:(?:have )?no|do not have(?: the| any)?) time (?:to ${TRAIN}|for (?:more )?${TRAINING})`,
 );
 

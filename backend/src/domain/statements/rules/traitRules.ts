@@ -1,4 +1,4 @@
-import { anyOf } from '../../money/anyOf.ts';
+import { anyOf } from '../../text/anyOf.ts';
 import type { StatementContent } from '../statement.ts';
 import { createRule, DEGREE_ADVERB, formatItem, ITEM } from './statementRule.ts';
 

@@ -130,3 +130,14 @@ describe('a fit score', () => {
     expect((await getCareerDetailFit(user)).isOutdated).toBe(false);
   });
 });
+
+describe('a score from suggestions in a requested field', () => {
+  it('is current on Career detail', async () => {
+    const user = await server.createUser();
+    setModelScore(72);
+
+    await user.sendInNewConversation('Suggest careers in healthcare');
+
+    expect(await getCareerDetailFit(user)).toMatchObject({ fitScore: 72, isOutdated: false });
+  });
+});
