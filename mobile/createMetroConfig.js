@@ -3,9 +3,15 @@ const { withNativeWind } = require('nativewind/metro');
 
 /** NativeWind reads its configuration from the working directory, which must be `projectRoot`. */
 module.exports = function createMetroConfig(projectRoot) {
-  return withNativeWind(getDefaultConfig(projectRoot), {
-    input: require.resolve('./src/theme/global.css'),
-    inlineRem: 16,
-    disableTypeScriptGeneration: true,
-  });
+  const config = getDefaultConfig(projectRoot);
+  // Cached modules hold the inlined API address, and Metro's own cache key omits it.
+  const cacheVersion = `${config.cacheVersion}:${process.env.EXPO_PUBLIC_API_URL ?? ''}`;
+  return withNativeWind(
+    { ...config, cacheVersion },
+    {
+      input: require.resolve('./src/theme/global.css'),
+      inlineRem: 16,
+      disableTypeScriptGeneration: true,
+    },
+  );
 };
