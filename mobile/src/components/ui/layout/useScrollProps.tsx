@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { use, useState } from 'react';
 import { RefreshControl, type ScrollViewProps } from 'react-native';
 import { sizes } from '../../../theme/layout';
@@ -36,6 +37,8 @@ export function useScrollProps(onRefresh?: RefreshProps['onRefresh']): ScrollPro
         colors={[colors.primary]}
         progressBackgroundColor={colors.surface}
         onRefresh={() => {
+          // An offline refetch pauses, which would leave the spinner showing until reconnect.
+          if (!onlineManager.isOnline()) return;
           setIsRefreshing(true);
           void onRefresh().finally(() => setIsRefreshing(false));
         }}
