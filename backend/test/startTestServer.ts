@@ -1,4 +1,3 @@
-import { allowCrossOrigin } from '../dev/allowCrossOrigin.ts';
 import { dropDatabase, prepareDatabase } from '../dev/database.ts';
 import { createApp } from '../src/app.ts';
 import type { Email } from '../src/clients/mailer.ts';
@@ -13,17 +12,12 @@ import { createTestDatabaseConfig } from './testDatabase.ts';
 export interface TestServerOptions extends Pick<ExternalDependencies, 'modelClient' | 'clock'> {
   mailer?: ExternalDependencies['mailer'];
   config?: Partial<ServerConfig>;
-  isCrossOriginAllowed?: boolean;
 }
 
 const TEST_ENVIRONMENT = { HOST: '127.0.0.1', PORT: '0', AUTH_MAX_REQUESTS_PER_WINDOW: '100000' };
 
 /** Starts the real app on loopback with a database of its own, which `stop` drops. */
-export async function startTestServer({
-  config,
-  isCrossOriginAllowed,
-  ...overrides
-}: TestServerOptions) {
+export async function startTestServer({ config, ...overrides }: TestServerOptions) {
   const databaseConfig = createTestDatabaseConfig();
   await prepareDatabase(databaseConfig);
   const pool = createPool(databaseConfig);
@@ -37,7 +31,7 @@ export async function startTestServer({
     config: { ...readServerConfig(TEST_ENVIRONMENT), ...config },
     ...overrides,
   });
-  const server = await startServer(isCrossOriginAllowed ? allowCrossOrigin(app) : app);
+  const server = await startServer(app);
   const url = `http://127.0.0.1:${server.port}`;
 
   return {
