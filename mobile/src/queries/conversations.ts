@@ -14,6 +14,7 @@ import type {
   UpdateConversationRequest,
 } from '../generated/api';
 import { readData } from '../services/apiClient';
+import { removeLocalConversations, updateLocalConversation } from '../stores/localConversations';
 import { useSession } from '../stores/sessionContext';
 import { invalidateMemory, invalidateQueries } from './invalidation';
 import type { Mutation } from './mutation';
@@ -82,12 +83,13 @@ export function useUpdateConversation(): Mutation<
   { id: string } & UpdateConversationRequest,
   Conversation
 > {
-  const { api, queryClient } = useSession();
+  const { api, queryClient, stores } = useSession();
   return useMutation({
     mutationFn: ({ id, ...body }) =>
       readData(api.PATCH('/conversations/{id}', { params: { path: { id } }, body })),
     onSuccess(updated) {
       queryClient.setQueryData(queryKeys.conversation(updated.id), updated);
+      updateLocalConversation(stores, updated);
       updateCachedLists(queryClient, (conversations) =>
         conversations
           .filter(({ id, status }) => id !== updated.id || status === updated.status)
@@ -98,10 +100,11 @@ export function useUpdateConversation(): Mutation<
 }
 
 export function useDeleteConversation(): Mutation<{ id: string }> {
-  const { api, queryClient } = useSession();
+  const { api, queryClient, stores } = useSession();
   return useMutation({
     mutationFn: ({ id }) => api.DELETE('/conversations/{id}', { params: { path: { id } } }),
     onSuccess(_, { id }) {
+      removeLocalConversations(stores, (conversationId) => conversationId === id);
       updateCachedLists(queryClient, (conversations) =>
         conversations.filter((conversation) => conversation.id !== id),
       );
@@ -111,10 +114,11 @@ export function useDeleteConversation(): Mutation<{ id: string }> {
 }
 
 export function useDeleteAllConversations(): Mutation {
-  const { api, queryClient } = useSession();
+  const { api, queryClient, stores } = useSession();
   return useMutation({
     mutationFn: () => api.DELETE('/conversations'),
     onSuccess() {
+      removeLocalConversations(stores, () => true);
       updateCachedLists(queryClient, () => []);
       removeDeletedData(queryClient, [queryKeys.allConversations, queryKeys.allMessages]);
     },

@@ -1,0 +1,32 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useCallback } from 'react';
+import { showErrorToast, showToast } from '../components/ui/toast/toast';
+import { formatSavedFacts } from '../domain/replyLabels';
+import type { MemoryFact } from '../generated/api';
+import { invalidateMemory } from '../queries/invalidation';
+import { useUndoFacts } from '../queries/memory';
+import { useSession } from '../stores/sessionContext';
+
+/** Returns the function that shows "Remembered: …" with Undo. It still works after unmounting. */
+export function useSavedFactsToast(): (facts: MemoryFact[]) => void {
+  const { queryClient, signal } = useSession();
+  const { mutateAsync: undoFacts } = useUndoFacts();
+
+  return useCallback(
+    (facts) => {
+      if (facts.length === 0 || signal.aborted) return;
+      function handleUndo(): void {
+        undoFacts({ factIds: facts.map(({ id }) => id) }).catch((error: unknown) => {
+          if (!signal.aborted) showErrorToast(error);
+        });
+      }
+      invalidateMemory(queryClient);
+      showToast({
+        message: formatSavedFacts(facts),
+        icon: Sparkles,
+        action: { label: 'Undo', onPress: handleUndo },
+      });
+    },
+    [queryClient, signal, undoFacts],
+  );
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import { useRef } from 'react';
+import { showErrorToast } from '../components/ui/toast/toast';
+import type { MessageRequest } from '../domain/messageRequests';
+import { useCreateConversation } from '../queries/conversations';
+import { useCounselors } from '../queries/counselors';
+import { EMPTY_MESSAGE_PAGES } from '../queries/messages';
+import { queryKeys } from '../queries/queryKeys';
+import { useSession } from '../stores/sessionContext';
+import { useSendMessage } from './useSendMessage';
+
+const GENERAL_COUNSELOR_ID = 'general';
+
+interface StartOptions {
+  /** The General counselor replaces one that is omitted or inactive. */
+  counselorId?: string;
+  planId?: string;
+  message?: MessageRequest;
+}
+
+interface ConversationStarter {
+  /** Creates a conversation, opens it and sends `message`. A failure shows a toast. */
+  startConversation: (options: StartOptions) => Promise<void>;
+  isStarting: boolean;
+}
+
+export function useStartConversation(): ConversationStarter {
+  const { queryClient, signal } = useSession();
+  const counselors = useCounselors().data;
+  const createConversation = useCreateConversation();
+  const sendMessage = useSendMessage();
+  // `isPending` changes one render too late to stop a double tap.
+  const isStartingRef = useRef(false);
+
+  async function startConversation({
+    counselorId = GENERAL_COUNSELOR_ID,
+    planId,
+    message,
+  }: StartOptions): Promise<void> {
+    if (isStartingRef.current) return;
+    isStartingRef.current = true;
+    const isInactive = counselors?.some(({ id, active }) => id === counselorId && !active);
+    try {
+      const conversation = await createConversation.mutateAsync({
+        counselorId: isInactive ? GENERAL_COUNSELOR_ID : counselorId,
+        planId,
+      });
+      queryClient.setQueryData(queryKeys.messages(conversation.id), EMPTY_MESSAGE_PAGES);
+      if (message) sendMessage(conversation, message);
+      router.push(`/conversation/${conversation.id}`);
+    } catch (error) {
+      if (!signal.aborted) showErrorToast(error);
+    } finally {
+      isStartingRef.current = false;
+    }
+  }
+
+  return { startConversation, isStarting: createConversation.isPending };
+}

@@ -1,0 +1,38 @@
+import type { Conversation } from '../generated/api';
+import type { UserStores } from './userStores';
+
+/** Refreshes the copies of `conversation` that its draft and outbox entries hold. */
+export function updateLocalConversation(
+  { draftStore, outboxStore }: UserStores,
+  conversation: Conversation,
+): void {
+  const { drafts, setDraft } = draftStore.getState();
+  const draft = drafts[conversation.id];
+  if (draft) setDraft(conversation, draft.text);
+
+  const { entries } = outboxStore.getState();
+  if (!entries.some((entry) => entry.conversation.id === conversation.id)) return;
+  outboxStore.setState({
+    entries: entries.map((entry) =>
+      entry.conversation.id === conversation.id ? { ...entry, conversation } : entry,
+    ),
+  });
+}
+
+/** Drops the drafts and unsent messages of deleted conversations, and aborts their streams. */
+export function removeLocalConversations(
+  { draftStore, outboxStore, replyStreamStore }: UserStores,
+  isDeleted: (conversationId: string) => boolean,
+): void {
+  const { drafts, setDraft } = draftStore.getState();
+  for (const draft of Object.values(drafts)) {
+    if (draft && isDeleted(draft.conversation.id)) setDraft(draft.conversation, '');
+  }
+
+  const { entries, removeEntry } = outboxStore.getState();
+  for (const { conversation, request } of entries) {
+    if (!isDeleted(conversation.id)) continue;
+    removeEntry(request.id);
+    replyStreamStore.getState().openStreams[conversation.id]?.abortController.abort();
+  }
+}
