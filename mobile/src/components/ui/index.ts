@@ -48,7 +48,7 @@ export { SheetContent } from './sheets/SheetContent';
 export { SheetList } from './sheets/SheetList';
 export type { SheetControlProps } from './sheets/SheetModal';
 export { SheetProvider } from './sheets/SheetProvider';
-export { TextEditSheet } from './sheets/TextEditSheet';
+export { TextEditContent, TextEditSheet } from './sheets/TextEditSheet';
 export { useSheetSubmit } from './sheets/useSheetSubmit';
 
 export { EmptyState } from './states/EmptyState';

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { getErrorMessage } from '../../../domain/errorMessages';
 import { Button } from '../Button';
 import { TextField, type TextFieldProps } from '../fields/TextField';
@@ -36,7 +36,14 @@ interface TextEditSheetProps
   onDelete?: () => void;
 }
 
-function TextEditContent({
+interface TextEditContentProps extends Omit<TextEditSheetProps, 'isOpen'> {
+  /** Further controls under the field. */
+  children?: ReactNode;
+  /** True when a control in `children` has an unsaved value. */
+  hasOtherChanges?: boolean;
+}
+
+export function TextEditContent({
   title,
   description,
   initialValue = '',
@@ -47,8 +54,10 @@ function TextEditContent({
   onSave,
   onDelete,
   onClose,
+  children,
+  hasOtherChanges = false,
   ...fieldProps
-}: Omit<TextEditSheetProps, 'isOpen'>): ReactElement {
+}: TextEditContentProps): ReactElement {
   const [text, setText] = useState(initialValue);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { submit, isSubmitting, error } = useSheetSubmit(onClose);
@@ -72,7 +81,7 @@ function TextEditContent({
     <SheetContent
       title={title}
       description={description}
-      hasUnsavedChanges={trimmedText !== initialValue.trim()}
+      hasUnsavedChanges={hasOtherChanges || trimmedText !== initialValue.trim()}
       footer={
         <>
           <Button
@@ -106,6 +115,7 @@ function TextEditContent({
         submitBehavior="submit"
         onSubmitEditing={saveText}
       />
+      {children}
     </SheetContent>
   );
 }
