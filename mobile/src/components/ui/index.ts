@@ -53,6 +53,7 @@ export { useSheetSubmit } from './sheets/useSheetSubmit';
 
 export { EmptyState } from './states/EmptyState';
 export { ErrorState } from './states/ErrorState';
+export { NextPageStatus } from './states/NextPageStatus';
 export { OfflineNotice } from './states/OfflineNotice';
 export { QueryStatus } from './states/QueryStatus';
 export { ListSkeleton, Skeleton, SkeletonBlock } from './states/Skeleton';
