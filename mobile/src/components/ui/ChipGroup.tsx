@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 interface ChipGroupProps {
@@ -6,10 +6,17 @@ interface ChipGroupProps {
   label: string;
   /** `scroll` is one line that extends through the page gutter to the screen's edges. */
   layout?: 'wrap' | 'scroll';
+  /** The scroll view of the `scroll` layout. */
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function ChipGroup({ label, layout = 'wrap', children }: ChipGroupProps): ReactElement {
+export function ChipGroup({
+  label,
+  layout = 'wrap',
+  scrollRef,
+  children,
+}: ChipGroupProps): ReactElement {
   if (layout === 'wrap') {
     return (
       <View role="group" aria-label={label} className="flex-row flex-wrap gap-x-2 gap-y-1">
@@ -20,6 +27,7 @@ export function ChipGroup({ label, layout = 'wrap', children }: ChipGroupProps):
   return (
     <View role="group" aria-label={label} className="-mx-gutter">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
