@@ -13,6 +13,8 @@ interface FormScreenProps extends StackHeaderProps {
   /** The main button. It stays above the keyboard. */
   footer: ReactNode;
   isOffline?: boolean;
+  /** A new value remounts the fields, scrolled to the top, for example on each step of a form. */
+  contentKey?: number;
   /** The fields. The screen scrolls them and keeps the focused one visible. */
   children: ReactNode;
 }
@@ -20,6 +22,7 @@ interface FormScreenProps extends StackHeaderProps {
 export function FormScreen({
   footer,
   isOffline,
+  contentKey,
   children,
   ...headerProps
 }: FormScreenProps): ReactElement {
@@ -30,6 +33,7 @@ export function FormScreen({
   return (
     <Screen header={<StackHeader {...headerProps} />} isOffline={isOffline}>
       <KeyboardAwareScrollView
+        key={contentKey}
         {...scrollProps}
         keyboardDismissMode="interactive"
         bottomOffset={footerHeight - coveredHeight + sizes.control}
