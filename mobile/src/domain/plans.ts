@@ -40,11 +40,19 @@ export function isPlanFinished({ steps }: Plan): boolean {
   return steps.length > 0 && steps.every((step) => step.isDone);
 }
 
-/** The first open step of the newest unfinished plan. `plans` must be ordered newest first. */
-export function findNextStep(plans: Plan[]): NextStep | undefined {
+export function isLastOpenStep({ steps }: Plan, stepId: string): boolean {
+  const openSteps = steps.filter((step) => !step.isDone);
+  return openSteps.length === 1 && openSteps[0]?.id === stepId;
+}
+
+/**
+ * The first open step of the newest unfinished plan. `plans` must be ordered newest first. The step
+ * with `retainedStepId` counts as open.
+ */
+export function findNextStep(plans: Plan[], retainedStepId?: string): NextStep | undefined {
   return plans
     .flatMap((plan) => plan.steps.map((step) => ({ plan, step })))
-    .find(({ step }) => !step.isDone);
+    .find(({ step }) => !step.isDone || step.id === retainedStepId);
 }
 
 export function formatStepCount(stepCount: number): string {

@@ -1,12 +1,14 @@
 import {
   useInfiniteQuery,
   useMutation,
+  useMutationState,
   useQuery,
   type QueryClient,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { hasErrorCode } from '../domain/errors';
 import type {
   Conversation,
   ConversationStatus,
@@ -22,6 +24,9 @@ import { CURSOR_PAGINATION, flattenPages, mapPages, type PagedData } from './pag
 import { queryKeys } from './queryKeys';
 
 const LIST_FILTER = { queryKey: queryKeys.allConversationLists };
+const UPDATE_MUTATION_KEY = ['updateConversation'];
+
+type ConversationUpdate = { id: string } & UpdateConversationRequest;
 
 /** Ordered by last activity. */
 export function useConversations(
@@ -79,12 +84,10 @@ export function useCreateConversation(): Mutation<CreateConversationRequest, Con
 }
 
 /** Renames, archives or unarchives. */
-export function useUpdateConversation(): Mutation<
-  { id: string } & UpdateConversationRequest,
-  Conversation
-> {
+export function useUpdateConversation(): Mutation<ConversationUpdate, Conversation> {
   const { api, queryClient, stores } = useSession();
   return useMutation({
+    mutationKey: UPDATE_MUTATION_KEY,
     mutationFn: ({ id, ...body }) =>
       readData(api.PATCH('/conversations/{id}', { params: { path: { id } }, body })),
     onSuccess(updated) {
@@ -99,10 +102,22 @@ export function useUpdateConversation(): Mutation<
   });
 }
 
+/** The updates that the server has not answered yet. */
+export function usePendingConversationUpdates(): ConversationUpdate[] {
+  return useMutationState({
+    filters: { mutationKey: UPDATE_MUTATION_KEY, status: 'pending' },
+    select: ({ state }) => state.variables as ConversationUpdate,
+  });
+}
+
+/** Also succeeds when the server no longer has the conversation, so its local copy is removed. */
 export function useDeleteConversation(): Mutation<{ id: string }> {
   const { api, queryClient, stores } = useSession();
   return useMutation({
-    mutationFn: ({ id }) => api.DELETE('/conversations/{id}', { params: { path: { id } } }),
+    mutationFn: ({ id }) =>
+      api.DELETE('/conversations/{id}', { params: { path: { id } } }).catch((error: unknown) => {
+        if (!hasErrorCode(error, 'not_found')) throw error;
+      }),
     onSuccess(_, { id }) {
       removeLocalConversations(stores, (conversationId) => conversationId === id);
       updateCachedLists(queryClient, (conversations) =>

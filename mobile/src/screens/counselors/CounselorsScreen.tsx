@@ -1,6 +1,54 @@
-import type { ReactElement } from 'react';
-import { TabScreen } from '../../components/ui';
+import type { FlashListRef } from '@shopify/flash-list';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { CounselorCard } from '../../components/counselors/CounselorCard';
+import { CounselorCardsSkeleton } from '../../components/counselors/CounselorSkeletons';
+import { QueryStatus, ScreenList, TabScreen, Text } from '../../components/ui';
+import { listActiveCounselors } from '../../domain/counselors';
+import type { Counselor } from '../../generated/api';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAccount } from '../../queries/account';
+import { useCounselors } from '../../queries/counselors';
 
 export function CounselorsScreen(): ReactElement {
-  return <TabScreen title="Counselors" />;
+  const isOnline = useIsOnline();
+  const counselorsQuery = useCounselors();
+  const specialistId = useAccount().data?.specialistCounselorId;
+  const listRef = useRef<FlashListRef<Counselor>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <TabScreen
+      title="Counselors"
+      isOffline={!isOnline}
+      toolbar={
+        <Text color="secondary" className="-mt-2">
+          AI advisors, each focused on one field.
+        </Text>
+      }
+    >
+      <ScreenList
+        ref={listRef}
+        data={listActiveCounselors(counselorsQuery.data ?? [], specialistId)}
+        keyExtractor={({ id }) => id}
+        onRefresh={counselorsQuery.refetch}
+        ListHeaderComponent={
+          <QueryStatus
+            query={counselorsQuery}
+            subject="the counselors"
+            skeleton={<CounselorCardsSkeleton />}
+          />
+        }
+        renderItem={({ item: counselor }) => (
+          <View className="pb-2.5">
+            <CounselorCard
+              counselor={counselor}
+              onPress={() => router.navigate(`/counselor/${counselor.id}`)}
+            />
+          </View>
+        )}
+      />
+    </TabScreen>
+  );
 }
