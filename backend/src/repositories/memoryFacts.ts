@@ -43,31 +43,37 @@ export async function selectTypedFacts(database: Database, userId: string): Prom
   return rows.map(mapFact);
 }
 
-export async function insertFact(
+export async function insertFacts(
   database: Database,
   userId: string,
-  fact: MemoryFact,
+  facts: MemoryFact[],
 ): Promise<void> {
+  if (facts.length === 0) return;
+  const rows = facts.map((fact) => [
+    fact.id,
+    userId,
+    fact.category,
+    fact.text,
+    fact.isDislike,
+    fact.attribute,
+    JSON.stringify(fact.value),
+    fact.careerId,
+    fact.source,
+    fact.sourceMessageId,
+    new Date(fact.createdAt),
+    new Date(fact.updatedAt),
+  ]);
   await executeStatement(
     database,
     `INSERT INTO memory_facts (id, user_id, category, text, is_dislike, attribute, value,
        career_id, source, source_message_id, created_at, updated_at)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      fact.id,
-      userId,
-      fact.category,
-      fact.text,
-      fact.isDislike,
-      fact.attribute,
-      JSON.stringify(fact.value),
-      fact.careerId,
-      fact.source,
-      fact.sourceMessageId,
-      new Date(fact.createdAt),
-      new Date(fact.updatedAt),
-    ],
+     VALUES ?`,
+    [rows],
   );
+}
+
+export function insertFact(database: Database, userId: string, fact: MemoryFact): Promise<void> {
+  return insertFacts(database, userId, [fact]);
 }
 
 export async function updateFact(
