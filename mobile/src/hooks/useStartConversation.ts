@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
 import { showErrorToast } from '../components/ui/toast/toast';
+import { findActiveCounselor, GENERAL_COUNSELOR_ID } from '../domain/counselors';
 import type { MessageRequest } from '../domain/messageRequests';
 import { useCreateConversation } from '../queries/conversations';
 import { useCounselors } from '../queries/counselors';
@@ -8,8 +9,6 @@ import { EMPTY_MESSAGE_PAGES } from '../queries/messages';
 import { queryKeys } from '../queries/queryKeys';
 import { useSession } from '../stores/sessionContext';
 import { useSendMessage } from './useSendMessage';
-
-const GENERAL_COUNSELOR_ID = 'general';
 
 interface StartOptions {
   /** The General counselor replaces one that is omitted or inactive. */
@@ -26,7 +25,7 @@ interface ConversationStarter {
 
 export function useStartConversation(): ConversationStarter {
   const { queryClient, signal } = useSession();
-  const counselors = useCounselors().data;
+  const counselors = useCounselors().data ?? [];
   const createConversation = useCreateConversation();
   const sendMessage = useSendMessage();
   // `isPending` changes one render too late to stop a double tap.
@@ -39,10 +38,9 @@ export function useStartConversation(): ConversationStarter {
   }: StartOptions): Promise<void> {
     if (isStartingRef.current) return;
     isStartingRef.current = true;
-    const isInactive = counselors?.some(({ id, active }) => id === counselorId && !active);
     try {
       const conversation = await createConversation.mutateAsync({
-        counselorId: isInactive ? GENERAL_COUNSELOR_ID : counselorId,
+        counselorId: findActiveCounselor(counselors, counselorId)?.id ?? counselorId,
         planId,
       });
       queryClient.setQueryData(queryKeys.messages(conversation.id), EMPTY_MESSAGE_PAGES);

@@ -6,7 +6,7 @@ import { readData, type ApiClient } from './apiClient';
 const IDLE_TIMEOUT_MS = 25_000;
 
 /** `closed` means that the server ended the response, with or without a final event. */
-export type StreamResult = 'closed' | 'interrupted';
+type StreamResult = 'closed' | 'interrupted';
 
 interface ReplyStreamOptions {
   conversationId: string;

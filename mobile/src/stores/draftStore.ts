@@ -3,7 +3,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Conversation } from '../generated/api';
 import type { UserStorage } from '../services/userStorage';
 
-export interface Draft {
+interface Draft {
   /** A copy, because the server does not list a conversation before its first message. */
   conversation: Conversation;
   text: string;

@@ -1,6 +1,16 @@
 import type { Conversation } from '../generated/api';
 import type { UserStores } from './userStores';
 
+/** The copy of a conversation that its draft or an outbox entry holds. */
+export function findLocalConversation(
+  { draftStore, outboxStore }: UserStores,
+  conversationId: string,
+): Conversation | undefined {
+  const draft = draftStore.getState().drafts[conversationId];
+  const { entries } = outboxStore.getState();
+  return (draft ?? entries.find((entry) => entry.conversation.id === conversationId))?.conversation;
+}
+
 /** Refreshes the copies of `conversation` that its draft and outbox entries hold. */
 export function updateLocalConversation(
   { draftStore, outboxStore }: UserStores,

@@ -1,6 +1,29 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StackScreen } from '../../components/ui';
+import { ConversationSkeleton } from '../../components/conversation/ConversationSkeleton';
+import { QueryStatus, ScreenScrollView, StackScreen } from '../../components/ui';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOpenConversation } from '../../hooks/useOpenConversation';
+import { ConversationView } from '../conversation/ConversationView';
+import { NotFoundScreen } from '../navigation/NotFoundScreen';
 
 export function ConversationScreen(): ReactElement {
-  return <StackScreen title="Conversation" />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { conversation, conversationQuery, isMissing, ...messageRows } = useOpenConversation(id);
+  const isOnline = useIsOnline();
+
+  if (isMissing) return <NotFoundScreen />;
+  if (conversation)
+    return <ConversationView key={id} conversation={conversation} {...messageRows} />;
+  return (
+    <StackScreen isOffline={!isOnline}>
+      <ScreenScrollView>
+        <QueryStatus
+          query={conversationQuery}
+          subject="this chat"
+          skeleton={<ConversationSkeleton />}
+        />
+      </ScreenScrollView>
+    </StackScreen>
+  );
 }

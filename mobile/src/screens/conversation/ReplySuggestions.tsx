@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import type { ReactElement } from 'react';
+import { FitCard } from '../../components/conversation/FitCard';
+import { SuggestionCard } from '../../components/conversation/SuggestionCard';
+import { Button, showErrorToast } from '../../components/ui';
+import { buildPlanRequest } from '../../domain/messageRequests';
+import { buildReplyComparison } from '../../domain/replyComparison';
+import type { CareerSuggestion, Message } from '../../generated/api';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useRejectCareer } from '../../hooks/useRejectCareer';
+import { useAccount } from '../../queries/account';
+import { useSavedCareers, useSetCareerSaved } from '../../queries/savedCareers';
+import { useConversationContext } from './conversationContext';
+
+function openSuggestion({ careerId, title }: CareerSuggestion): void {
+  if (careerId) router.navigate(`/career/${careerId}`);
+  else router.dismissTo({ pathname: '/careers', params: { query: title } });
+}
+
+export function ReplySuggestions({ message }: { message: Message }): ReactElement {
+  const { canSend, sendMessage, appendToDraft } = useConversationContext();
+  const isOnline = useIsOnline();
+  const savedCareers = useSavedCareers().data ?? [];
+  const setCareerSaved = useSetCareerSaved();
+  const { rejectCareer, rejectedCareerIds } = useRejectCareer();
+  const currentCareerId = useAccount().data?.currentCareer?.id;
+  const comparison = buildReplyComparison(message, currentCareerId, rejectedCareerIds);
+
+  function renderCard(suggestion: CareerSuggestion): ReactElement {
+    const { careerId, title, breakdown } = suggestion;
+    const isSaved = savedCareers.some((savedCareer) => savedCareer.careerId === careerId);
+    return breakdown ? (
+      <FitCard
+        key={careerId ?? title}
+        suggestion={suggestion}
+        breakdown={breakdown}
+        canSend={canSend}
+        onOpen={() => openSuggestion(suggestion)}
+        onAddFact={appendToDraft}
+        onMakePlan={(career) => sendMessage(buildPlanRequest(career))}
+      />
+    ) : (
+      <SuggestionCard
+        key={careerId ?? title}
+        suggestion={suggestion}
+        isSaved={isSaved}
+        isRejected={careerId !== null && rejectedCareerIds.has(careerId)}
+        isOnline={isOnline}
+        onOpen={() => openSuggestion(suggestion)}
+        onToggleSaved={(career) =>
+          void setCareerSaved.mutateAsync({ career, isSaved: !isSaved }).catch(showErrorToast)
+        }
+        onReject={rejectCareer}
+      />
+    );
+  }
+
+  return (
+    <>
+      {message.suggestions?.map(renderCard)}
+      {comparison && (
+        <Button
+          label={comparison.label}
+          icon={Columns2}
+          variant="secondary"
+          size="small"
+          onPress={() => router.navigate(`/compare?ids=${comparison.careerIds.join(',')}`)}
+        />
+      )}
+    </>
+  );
+}
