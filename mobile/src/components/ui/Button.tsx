@@ -17,7 +17,12 @@ const VARIANTS = {
   surface: { className: 'bg-page', color: 'primary' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
-const SIZE_CLASSES = { regular: 'min-h-control', small: 'min-h-touch' };
+const SIZE_CLASSES = {
+  regular: 'min-h-control px-5',
+  /** For two buttons that share one line on a narrow screen. */
+  dense: 'min-h-control px-2',
+  small: 'min-h-touch px-5',
+};
 
 interface ButtonProps extends Pick<TouchableProps, 'aria-label' | 'className' | 'style'> {
   label: string;
@@ -52,7 +57,7 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
       className={joinClasses(
-        'flex-row items-center justify-center gap-2 rounded-full px-5 py-2',
+        'flex-row items-center justify-center gap-2 rounded-full py-2',
         VARIANTS[variant].className,
         SIZE_CLASSES[size],
         isDisabled && 'opacity-40',
