@@ -1,4 +1,10 @@
-import type { CareerCategory, EducationLevel, GrowthOutlook } from '../generated/api';
+import type {
+  AiExposure,
+  CareerCategory,
+  CareerSort,
+  EducationLevel,
+  GrowthOutlook,
+} from '../generated/api';
 
 export const CATEGORY_LABELS: Record<CareerCategory, string> = {
   agriculture: 'Agriculture and nature',
@@ -34,3 +40,21 @@ export const OUTLOOK_LABELS: Record<GrowthOutlook, string> = {
   growing: 'Growing',
   fast_growing: 'Fast growing',
 };
+
+export const SORT_LABELS: Record<CareerSort, string> = {
+  relevance: 'Best match',
+  salary: 'Highest pay',
+  growth: 'Fastest growth',
+  openings: 'Most openings',
+  title: 'A to Z',
+};
+
+export const AI_EXPOSURE_LABELS: Record<AiExposure, string> = {
+  low: 'Low',
+  moderate: 'Moderate',
+  high: 'High',
+  very_high: 'Very high',
+};
+
+export const AI_EXPOSURE_CAVEAT =
+  'AI exposure is a relative ranking of careers by the U.S. Bureau of Labor Statistics. It does not imply job loss or any effect on pay.';

@@ -36,3 +36,8 @@ export function searchRegions(regions: readonly Region[], query: string): Region
       getRegionName(first).toLowerCase() < getRegionName(second).toLowerCase() ? -1 : 1,
     );
 }
+
+/** " (OH)" for a state's figure, and nothing for a national one. */
+export function formatRegionSuffix(region: Region): string {
+  return isUsState(region) ? ` (${getRegionCode(region)})` : '';
+}

@@ -13,6 +13,11 @@ export function formatDollars(amount: number, period: SalaryPeriod = 'year'): st
   return `$${amount.toLocaleString('en-US', { minimumFractionDigits: digitCount, maximumFractionDigits: digitCount })}`;
 }
 
+/** "$98K". */
+export function formatThousands(amount: number): string {
+  return `${formatDollars(Math.round(amount / 1000))}K`;
+}
+
 interface SalaryFormat {
   figure?: keyof typeof FIGURE_FIELDS;
   /** Rounds a yearly salary to thousands. */
@@ -29,5 +34,5 @@ export function formatSalary(
   if (range.salaryPeriod === 'hour') {
     return `${formatDollars(amount, 'hour')} ${SALARY_PERIOD_LABELS.hour}${suffix}`;
   }
-  return `${isCompact ? `${formatDollars(Math.round(amount / 1000))}K` : formatDollars(amount)}${suffix}`;
+  return `${isCompact ? formatThousands(amount) : formatDollars(amount)}${suffix}`;
 }

@@ -1,18 +1,15 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { matchesQuery } from '../domain/search';
+import { filterCareers, parseSearchQuery, type SearchFilters } from '../domain/careerSearch';
 import type { CareerSummary } from '../generated/api';
-import { limits } from '../generated/limits';
 import { listCachedCareers, useCareers } from '../queries/careers';
-import type { CareerFilters } from '../queries/queryKeys';
 import { useSession } from '../stores/sessionContext';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useIsOnline } from './useIsOnline';
 
 const DEBOUNCE_DELAY_MS = 200;
-const QUERY_LIMITS = limits['GET /careers'].query;
 
 interface CareerSearchOptions {
-  filters?: Omit<CareerFilters, 'query'>;
+  filters?: SearchFilters;
   /** Makes no request while the text is too short, instead of listing every career. */
   isQueryRequired?: boolean;
 }
@@ -22,31 +19,31 @@ interface CareerSearch {
   hasQuery: boolean;
   /** Undefined until the first results arrive. */
   careers: CareerSummary[] | undefined;
+  /** `previous` results belong to an earlier text or filter; `device` ones to the offline search. */
+  source: 'server' | 'previous' | 'device';
   careersQuery: UseInfiniteQueryResult<CareerSummary[]>;
 }
 
-/** Searches as the user types. Offline, it filters the cached careers by title and category only. */
+/** Searches as the user types. Offline, a search that has no response filters the cached careers. */
 export function useCareerSearch(
   text: string,
   { filters = {}, isQueryRequired = false }: CareerSearchOptions = {},
 ): CareerSearch {
   const { queryClient } = useSession();
   const isOnline = useIsOnline();
-  const debouncedText = useDebouncedValue(text.trim(), DEBOUNCE_DELAY_MS);
-  // Counting code points keeps the truncation from splitting a surrogate pair.
-  const codePoints = [...debouncedText].slice(0, QUERY_LIMITS.maxLength);
-  const hasQuery = codePoints.length >= QUERY_LIMITS.minLength;
-  const query = hasQuery ? codePoints.join('') : undefined;
+  const typedQuery = parseSearchQuery(text);
+  const query = useDebouncedValue(typedQuery, DEBOUNCE_DELAY_MS);
+  const hasQuery = query !== undefined;
   const careersQuery = useCareers(
     { ...filters, query },
     { isEnabled: hasQuery || !isQueryRequired },
   );
+  const { data, isPlaceholderData } = careersQuery;
 
-  const careers = isOnline
-    ? careersQuery.data
-    : listCachedCareers(queryClient).filter(
-        ({ title, category }) =>
-          matchesQuery(title, query ?? '') && (!filters.category || category === filters.category),
-      );
-  return { hasQuery, careers, careersQuery };
+  if (!isOnline && (!data || isPlaceholderData)) {
+    const careers = filterCareers(listCachedCareers(queryClient), query ?? '', filters);
+    return { hasQuery, careers, source: 'device', careersQuery };
+  }
+  const source = isPlaceholderData || query !== typedQuery ? 'previous' : 'server';
+  return { hasQuery, careers: data, source, careersQuery };
 }

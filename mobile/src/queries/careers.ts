@@ -8,9 +8,12 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { listLinkedCareers, removeDuplicateCareers } from '../domain/careerProfiles';
 import type {
+  Account,
   CareerProfile,
   CareerSummary,
+  Message,
   RecommendationList,
   Region,
   SavedCareer,
@@ -68,18 +71,40 @@ export function useCareerProfiles(careerIds: string[]): UseQueryResult<CareerPro
   return useQueries({ queries: careerIds.map((careerId) => getCareerOptions(session, careerId)) });
 }
 
+function listSuggestedCareers(queryClient: QueryClient): CareerSummary[] {
+  return queryClient
+    .getQueriesData<PagedData<Message>>({ queryKey: queryKeys.allMessages })
+    .flatMap(([, messages]) => flattenPages(messages))
+    .flatMap(({ suggestions }) => suggestions ?? [])
+    .flatMap(({ career }) => career ?? []);
+}
+
 /** Every career that any cached query holds, once each. */
 export function listCachedCareers(queryClient: QueryClient): CareerSummary[] {
+  const currentCareer = queryClient.getQueryData<Account>(queryKeys.account)?.currentCareer;
   const savedCareers = queryClient.getQueryData<SavedCareer[]>(queryKeys.savedCareers) ?? [];
   const recommendations = queryClient.getQueryData<RecommendationList>(queryKeys.recommendations);
-  const profiles = queryClient.getQueriesData<CareerProfile>({ queryKey: queryKeys.allCareers });
+  const profiles = queryClient
+    .getQueriesData<CareerProfile>({ queryKey: queryKeys.allCareers })
+    .flatMap(([[, , region], profile]) => (profile && region === null ? [profile] : []));
   const lists = queryClient.getQueriesData<PagedData<CareerSummary>>({
     queryKey: queryKeys.allCareerLists,
   });
-  const careers = [
-    ...profiles.flatMap(([[, , region], profile]) => (profile && region === null ? [profile] : [])),
-    ...[...savedCareers, ...(recommendations?.items ?? [])].map(({ career }) => career),
+  // The last occurrence of an id is kept, so the sources that refetch most often come last.
+  return removeDuplicateCareers([
+    ...listSuggestedCareers(queryClient),
+    ...profiles.flatMap(listLinkedCareers),
+    ...profiles,
     ...lists.flatMap(([, list]) => flattenPages(list)),
-  ];
-  return [...new Map(careers.map((career) => [career.id, career])).values()];
+    ...[...(recommendations?.items ?? []), ...savedCareers].map(({ career }) => career),
+    ...(currentCareer ? [currentCareer] : []),
+  ]);
+}
+
+/** The summary that a list or card already loaded, to show until the profile arrives. */
+export function findCachedCareer(
+  queryClient: QueryClient,
+  careerId: string,
+): CareerSummary | undefined {
+  return listCachedCareers(queryClient).find(({ id }) => id === careerId);
 }

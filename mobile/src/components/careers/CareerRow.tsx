@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { EDUCATION_LABELS } from '../../domain/careerLabels';
-import { getRegionCode, isUsState } from '../../domain/regions';
-import { formatSalary } from '../../domain/salary';
+import { formatCareerSubtitle } from '../../domain/careerFigures';
 import type { CareerSummary } from '../../generated/api';
 import { IconTile, ListRow, useIsCompact, type ListRowProps } from '../ui';
 import { CATEGORY_STYLES } from './categoryStyles';
@@ -10,12 +8,6 @@ import { OutlookTag } from './OutlookTag';
 
 interface CareerRowProps extends ListRowProps {
   career: CareerSummary;
-}
-
-function describeCareer(career: CareerSummary): string {
-  const salary = formatSalary(career, { isCompact: true });
-  const regionSuffix = isUsState(career.region) ? ` (${getRegionCode(career.region)})` : '';
-  return `${salary}${regionSuffix} · ${EDUCATION_LABELS[career.educationLevel].short}`;
 }
 
 /** `trailing` replaces the outlook tag, and `children` go under the salary line. */
@@ -30,7 +22,7 @@ export function CareerRow({
   return (
     <ListRow
       title={career.title}
-      subtitle={describeCareer(career)}
+      subtitle={formatCareerSubtitle(career)}
       leading={<IconTile {...CATEGORY_STYLES[career.category]} />}
       trailing={trailing ?? (isCompact ? null : outlookTag)}
       {...rowProps}

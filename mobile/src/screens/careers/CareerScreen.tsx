@@ -1,6 +1,67 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StackScreen } from '../../components/ui';
+import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { CareerIntro } from '../../components/careers/detail/CareerIntro';
+import { CareerSkeleton } from '../../components/careers/detail/CareerSkeleton';
+import { FadingTitle } from '../../components/careers/detail/FadingTitle';
+import { SectionStatus } from '../../components/careers/SectionStatus';
+import { QueryStatus, ScreenScrollView, StackScreen } from '../../components/ui';
+import { isUnknownCareerError } from '../../domain/careerProfiles';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { findCachedCareer, useCareer } from '../../queries/careers';
+import { useSession } from '../../stores/sessionContext';
+import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { CareerActions } from './CareerActions';
+import { CareerSalary } from './CareerSalary';
+import { CareerSections } from './CareerSections';
+import { SaveCareerButton } from './SaveCareerButton';
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
 
 export function CareerScreen(): ReactElement {
-  return <StackScreen title="Career" />;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { queryClient } = useSession();
+  const isOnline = useIsOnline();
+  const scrollOffset = useSharedValue(0);
+  const profileQuery = useCareer(id);
+  const profile = profileQuery.data;
+  const summary = profile ? undefined : findCachedCareer(queryClient, id);
+  const career = profile ?? summary;
+
+  if (isUnknownCareerError(profileQuery.error)) return <NotFoundScreen />;
+  return (
+    <StackScreen
+      center={career && <FadingTitle title={career.title} scrollOffset={scrollOffset} />}
+      action={career && <SaveCareerButton career={career} variant="raised" />}
+      footer={career && <CareerActions career={career} />}
+      isOffline={!isOnline}
+    >
+      <ScreenScrollView
+        onRefresh={profileQuery.refetch}
+        onScroll={({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.y)}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+      >
+        {!summary && (
+          <QueryStatus
+            query={profileQuery}
+            subject="this career"
+            skeleton={<CareerSkeleton hasSummary={false} />}
+          />
+        )}
+        {career && <CareerIntro career={career} />}
+        {career && <CareerSalary career={career} />}
+        {summary && (
+          <View className="pt-7">
+            <SectionStatus
+              query={profileQuery}
+              subject="the details"
+              skeleton={<CareerSkeleton hasSummary />}
+            />
+          </View>
+        )}
+        {profile && <CareerSections profile={profile} />}
+      </ScreenScrollView>
+    </StackScreen>
+  );
 }
