@@ -32,3 +32,8 @@ export class NetworkError extends Error {
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof ApiError && error.code === code;
 }
+
+/** A rejection handler for a deletion: a record that is already gone counts as deleted. */
+export function ignoreNotFound(error: unknown): void {
+  if (!hasErrorCode(error, 'not_found')) throw error;
+}
