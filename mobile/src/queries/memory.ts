@@ -5,10 +5,14 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { ignoreNotFound } from '../domain/errors';
+import { buildTypedFactRequest } from '../domain/factAttributes';
 import type {
   Account,
   CreateFactRequest,
+  InterestScores,
   MemoryFact,
+  Message,
   OnboardingRequest,
   UndoFactsRequest,
   UpdateFactRequest,
@@ -16,8 +20,9 @@ import type {
 import { readData } from '../services/apiClient';
 import type { Session } from '../stores/session';
 import { useSession } from '../stores/sessionContext';
-import { invalidateMemory } from './invalidation';
+import { invalidateMemory, invalidateQueries } from './invalidation';
 import type { Mutation } from './mutation';
+import { flattenPages, mapPages, type PagedData } from './pagination';
 import { queryKeys } from './queryKeys';
 
 export function getMemoryOptions({ api }: Session): UseQueryOptions<MemoryFact[]> {
@@ -58,6 +63,16 @@ export function useCreateFact(): Mutation<CreateFactRequest, MemoryFact> {
   });
 }
 
+/** Also ends the attempt in the quiz store, even when the quiz screen has closed meanwhile. */
+export function useSaveQuizScores(): Mutation<InterestScores, MemoryFact> {
+  const { quizStore } = useSession().stores;
+  const createFact = useCreateFact();
+  return useMutation({
+    mutationFn: (value) => createFact.mutateAsync(buildTypedFactRequest('interestScores', value)),
+    onSuccess: () => quizStore.getState().resetAttempt(),
+  });
+}
+
 export function useUpdateFact(): Mutation<{ id: string } & UpdateFactRequest, MemoryFact> {
   const { api, queryClient } = useSession();
   return useMutation({
@@ -70,17 +85,46 @@ export function useUpdateFact(): Mutation<{ id: string } & UpdateFactRequest, Me
 export function useDeleteFact(): Mutation<{ id: string }> {
   const { api, queryClient } = useSession();
   return useMutation({
-    mutationFn: ({ id }) => api.DELETE('/memory/{id}', { params: { path: { id } } }),
+    mutationFn: ({ id }) =>
+      api.DELETE('/memory/{id}', { params: { path: { id } } }).catch(ignoreNotFound),
     onSuccess: (_, { id }) =>
       updateCachedFacts(queryClient, (facts) => facts.filter((fact) => fact.id !== id)),
   });
 }
 
-export function useClearMemory(): Mutation {
+/** Deletes a message and every fact that came from it. A fact does not name its conversation. */
+export function useDeleteSourceMessage(): Mutation<{ id: string }> {
   const { api, queryClient } = useSession();
   return useMutation({
+    mutationFn: ({ id }) =>
+      api.DELETE('/messages/{id}', { params: { path: { id } } }).catch(ignoreNotFound),
+    onSuccess(_, { id }) {
+      updateCachedFacts(queryClient, (facts) =>
+        facts.filter((fact) => fact.sourceMessageId !== id),
+      );
+      queryClient.setQueriesData<PagedData<Message>>({ queryKey: queryKeys.allMessages }, (data) =>
+        flattenPages(data).some((message) => message.id === id)
+          ? mapPages(data, (messages) => messages.filter((message) => message.id !== id))
+          : undefined,
+      );
+      invalidateQueries(queryClient, [
+        queryKeys.allMessages,
+        queryKeys.allConversations,
+        queryKeys.allConversationLists,
+      ]);
+    },
+  });
+}
+
+/** Also discards unsaved quiz answers, which would otherwise become a fact later. */
+export function useClearMemory(): Mutation {
+  const { api, queryClient, stores } = useSession();
+  return useMutation({
     mutationFn: () => api.DELETE('/memory'),
-    onSuccess: () => updateCachedFacts(queryClient, () => []),
+    onSuccess() {
+      updateCachedFacts(queryClient, () => []);
+      stores.quizStore.getState().resetAttempt();
+    },
   });
 }
 

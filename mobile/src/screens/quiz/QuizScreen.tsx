@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
-import { StackScreen } from '../../components/ui';
+import { QuizQuestion } from './QuizQuestion';
+import { QuizResult } from './QuizResult';
+import { useQuizResult } from './useQuizResult';
 
 export function QuizScreen(): ReactElement {
-  return <StackScreen title="Interest quiz" />;
+  const result = useQuizResult();
+  return result ? <QuizResult {...result} /> : <QuizQuestion />;
 }
