@@ -29,6 +29,8 @@ export function ChipGroup({
       <ScrollView
         ref={scrollRef}
         horizontal
+        // Lets a hardware keyboard scroll the line while all its chips are disabled.
+        tabIndex={0}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-gutter"
