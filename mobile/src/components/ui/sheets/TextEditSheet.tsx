@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { getErrorMessage } from '../../../domain/errorMessages';
+import { getLengthError } from '../../../domain/textLength';
 import { Button } from '../Button';
 import { TextField, type TextFieldProps } from '../fields/TextField';
 import { TextButton } from '../TextButton';
@@ -62,12 +63,12 @@ export function TextEditContent({
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const { submit, isSubmitting, error } = useSheetSubmit(onClose);
   const trimmedText = text.trim();
-  const isTooLong = trimmedText.length > maxLength;
-  const canSave = !isTooLong && (isOptional || trimmedText !== '');
+  const lengthError = getLengthError(text, maxLength);
+  const canSave = !lengthError && (isOptional || trimmedText !== '');
   const validationError = validate?.(trimmedText);
 
   function getFieldError(): string | undefined {
-    if (isTooLong) return `Use at most ${maxLength} characters. This has ${trimmedText.length}.`;
+    if (lengthError) return lengthError;
     if (hasSubmitted && validationError) return validationError;
     return error ? getErrorMessage(error) : undefined;
   }
