@@ -11,6 +11,8 @@ export function ScreenList<Item>({ onRefresh, ...listProps }: ScreenListProps<It
     <FlashList
       // FlashList's default keeps a row that is inserted at the top scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
+      // Lets a hardware keyboard scroll a list that has no enabled control.
+      tabIndex={0}
       {...scrollProps}
       {...listProps}
     />
