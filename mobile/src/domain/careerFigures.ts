@@ -50,13 +50,11 @@ export function formatSalaryDifference(difference: number, period: SalaryPeriod)
 
 /** The national median (beside a state's figures), currency, release date and survey period. */
 export function formatSalaryCitation(profile: CareerProfile): string {
-  return [
-    isUsState(profile.region) && `US median ${formatSalary(profile.nationalSalary)}`,
-    profile.currency,
-    `As of ${format(parseISO(profile.dataAsOf), 'MMM d, yyyy')} (${profile.salarySurveyPeriod} survey)`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const { region, nationalSalary, currency, dataAsOf, salarySurveyPeriod } = profile;
+  const release = `As of ${format(parseISO(dataAsOf), 'MMM d, yyyy')} (${salarySurveyPeriod} survey)`;
+  return isUsState(region)
+    ? `US median ${formatSalary(nationalSalary)} · ${currency}\n${release}`
+    : `${currency} · ${release}`;
 }
 
 function describeRegionFallback({ region, requestedRegion }: CareerProfile): string | null {

@@ -31,14 +31,15 @@ export function parseComparedIds(parameter: string): string[] {
   return [...new Set(ids.filter(Boolean))].slice(0, MAX_COMPARED_CAREER_COUNT);
 }
 
-function formatLicense({ isLicenseRequired }: CareerProfile): string {
+function formatLicense({ isLicenseRequired, requirements }: CareerProfile): string {
   if (isLicenseRequired === null) return UNKNOWN_LABEL;
-  return isLicenseRequired ? 'Required' : 'Not required';
+  if (!isLicenseRequired) return 'Not required';
+  return requirements.find(({ kind }) => kind === 'license')?.title ?? 'Required';
 }
 
 function formatOtherRequirements({ experienceLevel, trainingLevel }: CareerProfile): string {
   const labels = [EXPERIENCE_LABELS[experienceLevel], TRAINING_LABELS[trainingLevel]];
-  return labels.filter(Boolean).join('\n') || 'None';
+  return labels.filter(Boolean).join('\n') || 'None listed';
 }
 
 /** The rows of the comparison that are text. `profiles` are those loaded so far. */
@@ -58,7 +59,7 @@ export function listComparisonMetrics([profile]: CareerProfile[]): ComparisonMet
       isMet: ({ isEducationMet }) => isEducationMet === true,
     },
     { label: 'License', formatValue: formatLicense },
-    { label: 'Experience or long training', formatValue: formatOtherRequirements },
+    { label: 'Experience or extra training', formatValue: formatOtherRequirements },
     {
       label: 'AI exposure',
       formatValue: ({ aiExposure }) =>

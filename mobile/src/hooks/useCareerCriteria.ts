@@ -1,5 +1,5 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useCallback, useState } from 'react';
 import type { SearchFilters } from '../domain/careerSearch';
 import { careerCategoryValues } from '../generated/api';
 
@@ -30,9 +30,12 @@ export function useCareerCriteria(): CareerCriteria {
   }
 
   // The tab stays mounted, so the parameters are cleared to let the same link apply again.
-  useEffect(() => {
-    if (hasParams) navigation.setParams({ query: undefined, category: undefined });
-  }, [hasParams, navigation]);
+  // In `useEffect`, the mount of the navigator would overwrite the update.
+  useFocusEffect(
+    useCallback(() => {
+      if (hasParams) navigation.setParams({ query: undefined, category: undefined });
+    }, [hasParams, navigation]),
+  );
 
   return { text, setText, filters, setFilters };
 }

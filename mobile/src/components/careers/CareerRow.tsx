@@ -1,32 +1,43 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCareerSubtitle } from '../../domain/careerFigures';
+import { isUsState } from '../../domain/regions';
 import type { CareerSummary } from '../../generated/api';
-import { IconTile, ListRow, useIsCompact, type ListRowProps } from '../ui';
+import { IconTile, ListRow, Text, useIsCompact, type ListRowProps } from '../ui';
 import { CATEGORY_STYLES } from './categoryStyles';
 import { OutlookTag } from './OutlookTag';
 
-interface CareerRowProps extends ListRowProps {
+interface CareerRowProps extends Omit<ListRowProps, 'title'> {
   career: CareerSummary;
 }
 
 /** `trailing` replaces the outlook tag, and `children` go under the salary line. */
 export function CareerRow({
   career,
+  subtitle = formatCareerSubtitle(career),
   trailing,
   children,
   ...rowProps
 }: CareerRowProps): ReactElement {
   const isCompact = useIsCompact();
   const outlookTag = trailing ? null : <OutlookTag outlook={career.growthOutlook} />;
+  // The state code makes the salary line too long to share its width with the tag.
+  const isTagBesideTitle = outlookTag !== null && !isCompact && isUsState(career.region);
   return (
     <ListRow
-      title={career.title}
-      subtitle={formatCareerSubtitle(career)}
       leading={<IconTile {...CATEGORY_STYLES[career.category]} />}
-      trailing={trailing ?? (isCompact ? null : outlookTag)}
+      trailing={trailing ?? (isCompact || isTagBesideTitle ? null : outlookTag)}
       {...rowProps}
     >
+      <View className="flex-row items-start gap-2">
+        <Text weight="medium" className="flex-1">
+          {career.title}
+        </Text>
+        {isTagBesideTitle && outlookTag}
+      </View>
+      <Text variant="small" color="secondary">
+        {subtitle}
+      </Text>
       {children}
       {isCompact && outlookTag && <View className="mt-1 flex-row">{outlookTag}</View>}
     </ListRow>

@@ -15,7 +15,7 @@ import { useCareers } from '../../queries/careers';
 import { loadNextPage } from '../../queries/pagination';
 import { useRecommendations } from '../../queries/recommendations';
 import { useSavedCareers } from '../../queries/savedCareers';
-import { openCareer } from './careerRoutes';
+import { openCareer } from './careerNavigation';
 import { ForYouSection } from './ForYouSection';
 import { SavedCareersHeader } from './SavedCareersHeader';
 

@@ -15,7 +15,7 @@ import { countActiveFilters, type SearchFilters } from '../../domain/careerSearc
 import type { CareerSummary } from '../../generated/api';
 import { useCareerSearch } from '../../hooks/useCareerSearch';
 import { loadNextPage } from '../../queries/pagination';
-import { openCareer } from './careerRoutes';
+import { openCareer } from './careerNavigation';
 import { NoCareersFound } from './NoCareersFound';
 
 interface CareerResultListProps {
@@ -38,7 +38,7 @@ export function CareerResultList({
   const { careers, source, careersQuery } = useCareerSearch(query ?? '', { filters });
 
   function getTitle(): string {
-    if (source === 'device') return 'Available offline';
+    if (source === 'device') return 'Offline results, A to Z';
     if (source === 'previous') return 'Searching…';
     if (filters.sort) return SORT_LABELS[filters.sort];
     return query ? 'Best matches' : 'Matching careers';

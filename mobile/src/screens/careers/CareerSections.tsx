@@ -12,7 +12,7 @@ import { SourcesSection } from '../../components/careers/detail/SourcesSection';
 import { ListGroup, SectionHeader, TextButton } from '../../components/ui';
 import { buildFitRequest } from '../../domain/messageRequests';
 import type { CareerProfile } from '../../generated/api';
-import { openCareer, openComparison } from './careerRoutes';
+import { openCareer, openComparison } from './careerNavigation';
 import { NextRolesSection } from './NextRolesSection';
 import { StartConversationButton } from './StartConversationButton';
 

@@ -17,7 +17,7 @@ import { useComparison } from '../../hooks/useComparison';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSheets } from '../../hooks/useSheets';
 import { CareerPickerSheet } from '../shared/CareerPickerSheet';
-import { openCareer } from './careerRoutes';
+import { openCareer } from './careerNavigation';
 import { CompareResults } from './CompareResults';
 import { CompareSetup } from './CompareSetup';
 import { StartConversationButton } from './StartConversationButton';

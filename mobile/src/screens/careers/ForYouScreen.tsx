@@ -19,7 +19,7 @@ import {
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useVisibleRecommendations } from '../../hooks/useVisibleRecommendations';
 import { useMemoryFacts } from '../../queries/memory';
-import { openCareer } from './careerRoutes';
+import { openCareer } from './careerNavigation';
 import { SaveCareerButton } from './SaveCareerButton';
 
 const SKELETON = (
@@ -39,7 +39,7 @@ function QuizRow(): ReactElement {
       <ListRow
         leading={<IconTile icon={Sparkles} />}
         title={hasQuizResult ? 'Retake the interest quiz' : 'Take the interest quiz'}
-        subtitle="3 minutes for a closer match"
+        subtitle="About 3 minutes"
         trailingIcon={ChevronRight}
         onPress={() => router.navigate('/quiz')}
       />

@@ -12,7 +12,7 @@ import { formatSalary } from '../../domain/salary';
 import type { Recommendation } from '../../generated/api';
 import { useVisibleRecommendations } from '../../hooks/useVisibleRecommendations';
 import { getTintColors } from '../../theme/colors';
-import { openCareer } from './careerRoutes';
+import { openCareer } from './careerNavigation';
 import { SaveCareerButton } from './SaveCareerButton';
 
 const MAX_CARD_COUNT = 6;
@@ -20,7 +20,7 @@ const MAX_CARD_REASON_COUNT = 2;
 
 const SKELETON = (
   <Skeleton className="flex-row gap-2.5">
-    <SkeletonBlock className="h-40 w-56 rounded-card" />
+    <SkeletonBlock className="h-40 w-60 rounded-card" />
     <SkeletonBlock className="-mr-gutter h-40 flex-1 rounded-l-card" />
   </Skeleton>
 );
@@ -79,8 +79,8 @@ export function ForYouSection(): ReactElement {
               tint="lime"
               title="Take the interest quiz"
               description="Get suggestions that fit you"
-              figure="3 minutes,"
-              figureLabel="one tap each"
+              figure="3 minutes"
+              figureLabel="to finish"
               onPress={() => router.navigate('/quiz')}
             />
           )}

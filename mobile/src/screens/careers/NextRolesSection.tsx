@@ -6,7 +6,7 @@ import { Button, ListGroup, SectionHeader } from '../../components/ui';
 import { MAX_COMPARED_CAREER_COUNT, MIN_COMPARED_CAREER_COUNT } from '../../domain/comparison';
 import type { CareerProfile } from '../../generated/api';
 import { useSheets } from '../../hooks/useSheets';
-import { openCareer, openComparison } from './careerRoutes';
+import { openCareer, openComparison } from './careerNavigation';
 
 /** The career itself is always part of the comparison. */
 const MAX_COMPARED_ROLE_COUNT = MAX_COMPARED_CAREER_COUNT - 1;

@@ -1,10 +1,11 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
-import { IconButton, playHaptic, showErrorToast } from '../../components/ui';
+import { IconButton, playHaptic } from '../../components/ui';
 import type { CareerSummary } from '../../generated/api';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsCareerSaved, useSetCareerSaved } from '../../queries/savedCareers';
 import type { ColorName } from '../../theme/colors';
+import { useErrorToast } from '../shared/useErrorToast';
 
 interface SaveCareerButtonProps {
   career: CareerSummary;
@@ -15,6 +16,7 @@ interface SaveCareerButtonProps {
 
 export function SaveCareerButton({ career, variant, color }: SaveCareerButtonProps): ReactElement {
   const isOnline = useIsOnline();
+  const showErrorToast = useErrorToast();
   const isSaved = useIsCareerSaved(career.id);
   const setCareerSaved = useSetCareerSaved();
   const action = isSaved ? 'Remove from saved' : 'Save';

@@ -6,7 +6,7 @@ import { ListGroup, ListRow, ListSkeleton, SectionHeader, TextButton } from '../
 import { MAX_COMPARED_CAREER_COUNT, MIN_COMPARED_CAREER_COUNT } from '../../domain/comparison';
 import { useSheets } from '../../hooks/useSheets';
 import { useSavedCareers } from '../../queries/savedCareers';
-import { openComparison } from './careerRoutes';
+import { openComparison } from './careerNavigation';
 
 /** The heading of the saved careers, with Compare, and their loading, error and empty states. */
 export function SavedCareersHeader(): ReactElement {
@@ -33,7 +33,7 @@ export function SavedCareersHeader(): ReactElement {
       />
       {data?.length === 0 && (
         <ListGroup>
-          <ListRow icon={Bookmark} subtitle="Tap the bookmark on a career to keep it here." />
+          <ListRow icon={Bookmark} subtitle="Bookmark a career to keep it here." />
         </ListGroup>
       )}
       <CareerChoiceSheet

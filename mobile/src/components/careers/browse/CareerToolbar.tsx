@@ -26,7 +26,7 @@ export function CareerToolbar({
   const hint = text.trim() && !parseSearchQuery(text) ? SHORT_QUERY_HINT : undefined;
   useAnnouncement(hint);
   return (
-    <View className="gap-2.5">
+    <View className="gap-2.5 pb-1">
       <View className="flex-row items-center gap-2">
         <SearchField
           label="Search careers"
@@ -44,7 +44,7 @@ export function CareerToolbar({
       </View>
       {children}
       {hint ? (
-        <Text variant="small" color="secondary">
+        <Text variant="small" color="secondary" className="pb-2">
           {hint}
         </Text>
       ) : null}

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { getTintColors, type Tint } from '../../../theme/colors';
-import { Card, Icon, Text, useIsCompact } from '../../ui';
+import { Card, Icon, Text } from '../../ui';
 
 interface CarouselCardProps {
   icon: LucideIcon;
@@ -27,10 +27,9 @@ export function CarouselCard({
   onPress,
   action,
 }: CarouselCardProps): ReactElement {
-  const isCompact = useIsCompact();
   const { foreground } = getTintColors(tint);
   return (
-    <View className={isCompact ? 'w-60' : 'w-56'}>
+    <View className="w-60">
       <Card tint={tint} onPress={onPress} className="grow">
         <Icon icon={icon} color={foreground} />
         <Text weight="semibold" className="mt-4">

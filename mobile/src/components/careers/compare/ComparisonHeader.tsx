@@ -5,6 +5,7 @@ import type { CareerSummary } from '../../../generated/api';
 import { Icon, IconTile, Text, Touchable } from '../../ui';
 import { CATEGORY_STYLES } from '../categoryStyles';
 import type { ComparisonProps } from './ComparisonRow';
+import { CONTAINER_STYLES } from './useComparisonLayout';
 
 interface ComparisonHeaderProps extends ComparisonProps {
   onOpenMenu: (career: CareerSummary) => void;
@@ -17,7 +18,7 @@ export function ComparisonHeader({
 }: ComparisonHeaderProps): ReactElement {
   const isStacked = layout === 'stacked';
   return (
-    <View className={isStacked ? 'gap-2 pb-4' : 'flex-row gap-3 px-4 pb-4'}>
+    <View className={isStacked ? 'pb-4' : 'px-4 pb-4'} style={CONTAINER_STYLES[layout]}>
       {careers.map((career) => (
         <Touchable
           key={career.id}

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { CareerSummary } from '../../../generated/api';
+import { typeScale } from '../../../theme/typography';
 import { Text } from '../../ui';
-import type { ComparisonLayout } from './useComparisonLayout';
+import { CONTAINER_STYLES, estimateMinWidth, type ComparisonLayout } from './useComparisonLayout';
 
 export interface ComparisonProps {
   careers: CareerSummary[];
@@ -15,6 +16,26 @@ interface ComparisonRowProps extends ComparisonProps {
   /** Content under the value, as wide as the career's column or line. */
   renderDetail?: (career: CareerSummary) => ReactNode;
   note?: string;
+}
+
+/** The value moves under the title when a word of the title would otherwise break. */
+function StackedLine({ title, children }: { title: string; children: ReactNode }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const wordWidth = estimateMinWidth(title, typeScale.small.fontSize * fontScale);
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+      <Text
+        aria-hidden
+        variant="small"
+        color="secondary"
+        className="flex-1"
+        style={{ minWidth: Math.min(wordWidth, width / 2) }}
+      >
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
 }
 
 /** One attribute of every compared career. */
@@ -38,16 +59,11 @@ export function ComparisonRow({
           {label}
         </Text>
       )}
-      <View className={isStacked ? 'gap-2' : 'flex-row gap-3'}>
+      <View style={CONTAINER_STYLES[layout]}>
         {careers.map((career) => (
           <View key={career.id} className={isStacked ? 'gap-1' : 'flex-1 justify-between gap-1'}>
             {isStacked ? (
-              <View className="flex-row items-center justify-between gap-3">
-                <Text aria-hidden variant="small" color="secondary" className="min-w-24 flex-1">
-                  {career.title}
-                </Text>
-                <View className="shrink items-end">{renderValue(career)}</View>
-              </View>
+              <StackedLine title={career.title}>{renderValue(career)}</StackedLine>
             ) : (
               renderValue(career)
             )}

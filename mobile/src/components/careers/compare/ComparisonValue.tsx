@@ -35,7 +35,7 @@ export function ComparisonValue({
       accessible
       role="group"
       aria-label={`${careerTitle}: ${description}`}
-      className={joinClasses('max-w-full', isStacked && 'items-end')}
+      className={isStacked ? 'max-w-[65%] items-end' : undefined}
     >
       <View className="max-w-full flex-row items-center gap-1.5">
         <Text

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatSalaryRange } from '../../../domain/careerFigures';
-import { getRegionName } from '../../../domain/regions';
+import { getRegionName, isUsState } from '../../../domain/regions';
 import { formatDollars, SALARY_PERIOD_LABELS } from '../../../domain/salary';
 import { listComparableRanges } from '../../../domain/salaryScale';
 import type { CareerSummary } from '../../../generated/api';
@@ -22,7 +22,7 @@ export function SalaryComparisonRow({ careers, layout }: ComparisonProps): React
     const qualifiers = [
       career.topCodedFigures.includes('median') && 'or more',
       periods.has('hour') && SALARY_PERIOD_LABELS[career.salaryPeriod],
-      !hasOneRegion && getRegionName(career.region),
+      !hasOneRegion && `in ${isUsState(career.region) ? getRegionName(career.region) : 'the US'}`,
     ];
     return (
       <ComparisonValue
@@ -30,7 +30,7 @@ export function SalaryComparisonRow({ careers, layout }: ComparisonProps): React
         layout={layout}
         careerTitle={career.title}
         value={formatDollars(career.salaryMedian, career.salaryPeriod)}
-        caption={qualifiers.filter(Boolean).join(', ')}
+        caption={qualifiers.filter(Boolean).join(' ')}
       />
     );
   }

@@ -6,26 +6,38 @@ import { typeScale } from '../../../theme/typography';
 /** `wide` and `narrow` give each career a column; `stacked` gives it a line in every row. */
 export type ComparisonLayout = 'wide' | 'narrow' | 'stacked';
 
-// These equal the `px-4` and `gap-3` classes of ComparisonRow.
+/** Equals the `px-4` class of ComparisonRow and ComparisonHeader. */
 const ROW_PADDING = 16;
-const COLUMN_GAP = 12;
+
+/** The style of the view that holds one child for each career. */
+export const CONTAINER_STYLES = {
+  wide: { flexDirection: 'row', gap: 24 },
+  narrow: { flexDirection: 'row', gap: 12 },
+  stacked: { flexDirection: 'column', gap: 8 },
+} as const;
 
 /** The mean width of a character of Inter, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.54;
-/** The length of the longest value that must stay on one line, "Not required". */
-const MIN_COLUMN_CHARACTER_COUNT = 12;
+/** A column must also fit the longest word of any value. */
+const LONGEST_VALUE_WORD = 'registration';
+
+/** The width under which a word of `text` would break. */
+export function estimateMinWidth(text: string, fontSize: number): number {
+  const wordLengths = text.split(/[ -]/).map(({ length }) => length);
+  return Math.max(...wordLengths) * CHARACTER_WIDTH_RATIO * fontSize;
+}
 
 /** Selects the widest layout in which no word breaks at this screen width and text size. */
 export function useComparisonLayout(careers: CareerSummary[]): ComparisonLayout {
   const { width, fontScale } = useWindowDimensions();
   const rowWidth = width - 2 * (sizes.gutter + ROW_PADDING);
-  const columnWidth = (rowWidth + COLUMN_GAP) / careers.length - COLUMN_GAP;
-  const wordLengths = careers.flatMap(({ title }) =>
-    title.split(/[ -]/).map(({ length }) => length),
-  );
-  const characterCount = Math.max(MIN_COLUMN_CHARACTER_COUNT, ...wordLengths);
-  const maxFontSize = columnWidth / (characterCount * CHARACTER_WIDTH_RATIO * fontScale);
+  const text = [LONGEST_VALUE_WORD, ...careers.map(({ title }) => title)].join(' ');
 
-  if (maxFontSize >= typeScale.heading.fontSize) return 'wide';
-  return maxFontSize >= typeScale.small.fontSize ? 'narrow' : 'stacked';
+  function canFitColumns(gap: number, fontSize: number): boolean {
+    return (rowWidth + gap) / careers.length - gap >= estimateMinWidth(text, fontSize * fontScale);
+  }
+
+  if (canFitColumns(CONTAINER_STYLES.wide.gap, typeScale.heading.fontSize)) return 'wide';
+  if (canFitColumns(CONTAINER_STYLES.narrow.gap, typeScale.small.fontSize)) return 'narrow';
+  return 'stacked';
 }

@@ -17,7 +17,7 @@ export function SalaryCard({ range, regionControl, children }: SalaryCardProps):
   const { salaryMedian, salaryPeriod, topCodedFigures } = range;
   return (
     <Card>
-      <View className="-mt-1 min-h-touch flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="-mt-1 min-h-touch flex-row flex-wrap-reverse content-center items-center justify-between gap-2">
         <Text role="heading" variant="small" color="secondary">
           {salaryPeriod === 'hour' ? 'Median pay' : 'Median salary'}
         </Text>
