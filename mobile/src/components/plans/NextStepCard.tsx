@@ -26,10 +26,12 @@ export function NextStepCard({
         className="flex-1 flex-row items-center gap-2 py-3.5 pr-4"
       >
         <View className="flex-1 gap-0.5">
-          <Text variant="caption" weight="medium" color="limeText">
+          <Text variant="caption" weight="medium" color="limeText" numberOfLines={1}>
             Next step · {plan.title}
           </Text>
-          <Text weight="medium">{checkboxProps.step.text}</Text>
+          <Text weight="medium" numberOfLines={3}>
+            {checkboxProps.step.text}
+          </Text>
         </View>
         <Icon icon={ChevronRight} size="button" color="limeText" />
       </Touchable>

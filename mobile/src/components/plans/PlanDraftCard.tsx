@@ -8,7 +8,7 @@ import { Card, IconTile, Text } from '../ui';
 interface PlanDraftCardProps {
   plan: PlanDraft;
   isSaved: boolean;
-  /** The actions under the steps. */
+  /** The button under the steps. */
   children: ReactNode;
 }
 
@@ -43,7 +43,7 @@ export function PlanDraftCard({ plan, isSaved, children }: PlanDraftCardProps): 
           ))}
         </View>
       ))}
-      <View className="gap-2">{children}</View>
+      {children}
     </Card>
   );
 }

@@ -5,13 +5,18 @@ import { countDoneSteps, isPlanFinished } from '../../domain/plans';
 import type { Plan } from '../../generated/api';
 import { Card, Icon, ProgressBar, Text } from '../ui';
 
+const MAX_DISPLAY_TITLE_LENGTH = 40;
+
 /** A plan's title and progress. */
 export function PlanOverview({ plan }: { plan: Plan }): ReactElement {
   const doneCount = countDoneSteps(plan);
   const stepCount = plan.steps.length;
   return (
     <View className="gap-4">
-      <Text role="heading" variant="display">
+      <Text
+        role="heading"
+        variant={plan.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+      >
         {plan.title}
       </Text>
       {stepCount === 0 ? (

@@ -23,6 +23,7 @@ import { useConversationActions } from './useConversationActions';
 interface ConversationListProps extends ConversationListState {
   header?: ReactNode;
   emptyState: ReactElement;
+  /** Runs on pull to refresh and on Retry. */
   onRefresh: () => Promise<unknown>;
 }
 
@@ -85,7 +86,9 @@ export function ConversationList({
         ListHeaderComponent={
           <>
             {header}
-            {!query.isFetchNextPageError && <QueryStatus query={query} subject="your chats" />}
+            {!query.isFetchNextPageError && (
+              <QueryStatus query={{ ...query, refetch: onRefresh }} subject="your chats" />
+            )}
           </>
         }
         ListEmptyComponent={query.data && emptyState}

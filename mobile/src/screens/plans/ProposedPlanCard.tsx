@@ -1,18 +1,26 @@
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { PlanDraftCard } from '../../components/plans/PlanDraftCard';
-import { Button, ErrorText, TextButton, useAnnouncement } from '../../components/ui';
+import { Button, showToast } from '../../components/ui';
 import { getErrorMessage } from '../../domain/errorMessages';
 import { hasErrorCode } from '../../domain/errors';
 import type { PlanDraft } from '../../generated/api';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCreatePlan, usePlans } from '../../queries/plans';
+import { useErrorToast } from '../shared/useErrorToast';
 
 interface ProposedPlanCardProps {
   plan: PlanDraft;
   /** The reply that proposed the plan. */
   messageId: string;
   counselorId: string;
+}
+
+function openProfile(): void {
+  // The toast outlives the conversation, and `dismissTo` does nothing from a tab.
+  if (router.canDismiss()) router.dismissTo('/profile');
+  else router.navigate('/profile');
 }
 
 /** The plan card of a reply. Nothing is stored until the user saves it. */
@@ -22,16 +30,30 @@ export function ProposedPlanCard({
   counselorId,
 }: ProposedPlanCardProps): ReactElement {
   const isOnline = useIsOnline();
+  const showErrorToast = useErrorToast();
   const savedPlan = usePlans().data?.find(({ sourceMessageId }) => sourceMessageId === messageId);
   const createPlan = useCreatePlan();
   // A virtualized list recycles this component, so the mutation may belong to another message.
-  const request = createPlan.variables?.sourceMessageId === messageId ? createPlan : undefined;
-  const error = savedPlan ? null : request?.error;
-  useAnnouncement(request?.isSuccess ? 'Plan saved' : undefined);
+  const isSaving = createPlan.isPending && createPlan.variables.sourceMessageId === messageId;
+
+  async function savePlan(): Promise<void> {
+    await createPlan.mutateAsync({ ...plan, counselorId, sourceMessageId: messageId });
+    showToast({ message: 'Plan saved to your profile', icon: Check });
+  }
+
+  function showSaveError(error: unknown): void {
+    if (hasErrorCode(error, 'plan_limit_reached')) {
+      showToast({
+        message: getErrorMessage(error),
+        action: { label: 'See plans', onPress: openProfile },
+      });
+    } else {
+      showErrorToast(error);
+    }
+  }
 
   return (
     <PlanDraftCard plan={plan} isSaved={savedPlan !== undefined}>
-      <ErrorText message={error ? getErrorMessage(error) : undefined} />
       {savedPlan ? (
         <Button
           label="Open plan"
@@ -43,13 +65,10 @@ export function ProposedPlanCard({
         <Button
           label="Save plan"
           size="small"
-          isLoading={request?.isPending}
+          isLoading={isSaving}
           isDisabled={!isOnline}
-          onPress={() => createPlan.mutate({ ...plan, counselorId, sourceMessageId: messageId })}
+          onPress={() => savePlan().catch(showSaveError)}
         />
-      )}
-      {hasErrorCode(error, 'plan_limit_reached') && (
-        <TextButton label="See your plans" onPress={() => router.dismissTo('/profile')} />
       )}
     </PlanDraftCard>
   );
