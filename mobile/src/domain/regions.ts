@@ -21,7 +21,7 @@ export function isUsState(region: Region): boolean {
 }
 
 /** "OH" for a state and "GB" for a country. */
-export function getRegionCode(region: Region): string {
+function getRegionCode(region: Region): string {
   return region.replace(STATE_PREFIX, '');
 }
 

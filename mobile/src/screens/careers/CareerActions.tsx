@@ -19,14 +19,14 @@ export function CareerActions({ career }: { career: CareerSummary }): ReactEleme
         label="Ask an advisor"
         variant="secondary"
         size="dense"
-        className="flex-auto"
+        className="shrink grow"
         counselorId={counselorId}
         message={buildAdvisorRequest(career)}
       />
       <StartConversationButton
         label="Check my fit"
         size="dense"
-        className="flex-auto"
+        className="shrink grow"
         counselorId={counselorId}
         message={buildFitRequest(career)}
       />

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 import { CareerIntro } from '../../components/careers/detail/CareerIntro';
 import { CareerSkeleton } from '../../components/careers/detail/CareerSkeleton';
 import { FadingTitle } from '../../components/careers/detail/FadingTitle';
+import { useScrollTracking } from '../../components/careers/ScrollFade';
 import { SectionStatus } from '../../components/careers/SectionStatus';
 import { QueryStatus, ScreenScrollView, StackScreen } from '../../components/ui';
 import { isUnknownCareerError } from '../../domain/careerProfiles';
@@ -17,13 +17,11 @@ import { CareerSalary } from './CareerSalary';
 import { CareerSections } from './CareerSections';
 import { SaveCareerButton } from './SaveCareerButton';
 
-const SCROLL_EVENT_INTERVAL_MS = 16;
-
 export function CareerScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { queryClient } = useSession();
   const isOnline = useIsOnline();
-  const scrollOffset = useSharedValue(0);
+  const { scrollOffset, scrollProps } = useScrollTracking();
   const profileQuery = useCareer(id);
   const profile = profileQuery.data;
   const summary = profile ? undefined : findCachedCareer(queryClient, id);
@@ -37,11 +35,7 @@ export function CareerScreen(): ReactElement {
       footer={career && <CareerActions career={career} />}
       isOffline={!isOnline}
     >
-      <ScreenScrollView
-        onRefresh={profileQuery.refetch}
-        onScroll={({ nativeEvent }) => scrollOffset.set(nativeEvent.contentOffset.y)}
-        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-      >
+      <ScreenScrollView onRefresh={profileQuery.refetch} {...scrollProps}>
         {!summary && (
           <QueryStatus
             query={profileQuery}

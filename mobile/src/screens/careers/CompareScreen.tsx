@@ -3,13 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import {
-  ActionSheet,
-  Button,
-  IconButton,
-  ScreenScrollView,
-  StackScreen,
-} from '../../components/ui';
+import { ActionSheet, Button, IconButton, StackScreen } from '../../components/ui';
 import { MAX_COMPARED_CAREER_COUNT, MIN_COMPARED_CAREER_COUNT } from '../../domain/comparison';
 import { buildComparisonRequest } from '../../domain/messageRequests';
 import type { CareerSummary } from '../../generated/api';
@@ -63,13 +57,21 @@ export function CompareScreen(): ReactElement {
       }
     >
       {/* The key resets the scroll offset when a career is added or removed. */}
-      <ScreenScrollView key={careerIds.length} onRefresh={profilesQuery.refetch}>
-        {needsCareers ? (
-          <CompareSetup career={careers[0]} onAdd={addCareer} onOpenMenu={openMenu} />
-        ) : (
-          <CompareResults careers={careers} profilesQuery={profilesQuery} onOpenMenu={openMenu} />
-        )}
-      </ScreenScrollView>
+      {needsCareers ? (
+        <CompareSetup
+          key={careerIds.length}
+          career={careers[0]}
+          onAdd={addCareer}
+          onOpenMenu={openMenu}
+        />
+      ) : (
+        <CompareResults
+          key={careerIds.length}
+          careers={careers}
+          profilesQuery={profilesQuery}
+          onOpenMenu={openMenu}
+        />
+      )}
       <CareerPickerSheet
         {...getSheetProps('add')}
         title="Add a career"

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { CareerRow } from '../../components/careers/CareerRow';
-import { Icon, ListGroup, SectionHeader, Text } from '../../components/ui';
+import { Icon, ListGroup, ScreenScrollView, SectionHeader, Text } from '../../components/ui';
 import {
   isCareerProfile,
   listLinkedCareers,
@@ -36,7 +36,7 @@ export function CompareSetup({ career, onAdd, onOpenMenu }: CompareSetupProps): 
     .slice(0, MAX_CANDIDATE_COUNT);
 
   return (
-    <>
+    <ScreenScrollView>
       <Text role="heading" variant="title">
         {career ? 'Add one more career' : 'Pick two or three careers'}
       </Text>
@@ -65,6 +65,6 @@ export function CompareSetup({ career, onAdd, onOpenMenu }: CompareSetupProps): 
           />
         ))}
       </ListGroup>
-    </>
+    </ScreenScrollView>
   );
 }

@@ -39,10 +39,8 @@ export function RecommendationCard({
         </Text>
         <View className="flex-row flex-wrap gap-x-4 gap-y-1">
           {reasons.map((reason) => (
-            <View key={reason} className="max-w-full flex-row gap-1.5">
-              <View className="mt-0.5">
-                <Icon icon={Check} size="inline" color="greenText" />
-              </View>
+            <View key={reason} className="max-w-full flex-row items-center gap-1.5">
+              <Icon icon={Check} size="inline" color="greenText" />
               <Text variant="small" weight="medium" className="shrink">
                 {reason}
               </Text>

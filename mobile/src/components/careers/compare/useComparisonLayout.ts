@@ -16,8 +16,8 @@ export const CONTAINER_STYLES = {
   stacked: { flexDirection: 'column', gap: 8 },
 } as const;
 
-/** The mean width of a character of Inter, as a fraction of the font size. */
-const CHARACTER_WIDTH_RATIO = 0.54;
+/** The mean character width of a wide word in Inter, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.57;
 /** A column must also fit the longest word of any value. */
 const LONGEST_VALUE_WORD = 'registration';
 
