@@ -48,7 +48,7 @@ const FILLER_PATTERN =
   /\b(i guess|i think|um+|uh+|hm+|well|mostly|maybe|probably|just|lol)\b|[.!]/g;
 /** A few words without a pronoun, a refusal, a greeting or a request. */
 const PHRASE_PATTERN =
-  /^(?!.*\b(i|im|me|you|u|it|one|no|nope|nah|not|none|nothing|dont|idk|dunno|yes|yeah|sure|ok|okay|cool|thanks|thx|hi|hey|hello|bye|help|tips|advice|more|else|pay|salary|outlook|typical|skills|duties|requirements|resume|interviews?)\b)[a-z][a-z ,&/-]{1,79}$/;
+  /^(?!.*\b(i|im|me|you|u|lets|plan|it|one|no|nope|nah|not|none|nothing|dont|idk|dunno|yes|yeah|sure|ok|okay|cool|thanks|thx|hi|hey|hello|bye|help|tips|advice|more|else|pay|salary|outlook|typical|skills|duties|requirements|resume|interviews?)\b)[a-z][a-z ,&/-]{1,79}$/;
 
 /** The sentences that a short answer to a counselor's question can stand for. */
 const SHORT_ANSWER_RULES: [question: RegExp, answer: RegExp, templates: string[]][] = [

@@ -108,12 +108,17 @@ describe('parseAnswerStatements', () => {
     ]);
   });
 
-  it.each(['idk', 'thanks', 'tell me a joke', 'the second one', 'make a plan', 'typical day'])(
-    'does not take "%s" for an interest',
-    (text) => {
-      expect(parseAnswerStatements(text, 'What do you enjoy?')).toEqual([]);
-    },
-  );
+  it.each([
+    'idk',
+    'thanks',
+    'tell me a joke',
+    'the second one',
+    'make a plan',
+    'typical day',
+    'Let’s check in on my plan.',
+  ])('does not take "%s" for an interest', (text) => {
+    expect(parseAnswerStatements(text, 'What do you enjoy?')).toEqual([]);
+  });
 
   it('reads nothing into a phrase that answers no question', () => {
     expect(parseAnswerStatements('animals', 'Here are three careers.')).toEqual([]);
