@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import type { MemoryFact } from '../../generated/api';
 import { formatFactText } from '../../domain/facts';
+import type { MemoryFact } from '../../generated/api';
 import { Card, Text } from '../ui';
 
 const MAX_VISIBLE_FACT_COUNT = 8;
+const MAX_LINE_COUNT = 8;
 
 /** Read-only, because onboarding can add facts but not remove them. */
 export function RememberedFacts({ facts }: { facts: MemoryFact[] }): ReactElement | null {
@@ -15,7 +16,7 @@ export function RememberedFacts({ facts }: { facts: MemoryFact[] }): ReactElemen
       <Text variant="small" weight="medium" color="limeText">
         Already remembered
       </Text>
-      <Text weight="medium">
+      <Text weight="medium" numberOfLines={MAX_LINE_COUNT}>
         {(hiddenCount > 0 ? [...texts, `${hiddenCount} more`] : texts).join(' · ')}
       </Text>
       <Text variant="small" color="limeText">

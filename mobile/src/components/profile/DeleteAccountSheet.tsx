@@ -32,6 +32,18 @@ function DeleteAccountForm({
       description="Your chats, memory, plans, saved careers, name and email all go. You’re signed out at once, and every record is erased within 30 days. This can’t be undone."
       footer={
         <>
+          {/* In the footer, the field stays above the keyboard on a short screen. */}
+          <TextField
+            label={`Type ${CONFIRMATION_TEXT} to confirm`}
+            value={text}
+            onChangeText={setText}
+            error={hasWrongCase ? 'Use capital letters.' : undefined}
+            autoCapitalize="characters"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="done"
+            className="pb-2"
+          />
           <ErrorText message={error ? getErrorMessage(error) : undefined} className="text-center" />
           <Button
             label="Delete account"
@@ -46,18 +58,7 @@ function DeleteAccountForm({
           <Button label="Cancel" variant="secondary" isDisabled={isSubmitting} onPress={onClose} />
         </>
       }
-    >
-      <TextField
-        label={`Type ${CONFIRMATION_TEXT} to confirm`}
-        value={text}
-        onChangeText={setText}
-        error={hasWrongCase ? 'Use capital letters.' : undefined}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="done"
-      />
-    </SheetContent>
+    />
   );
 }
 

@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatFactOrigin } from '../../domain/facts';
 import type { MemoryFact } from '../../generated/api';
-import { ListRow, Tag, Text } from '../ui';
+import { ListGroup, ListRow, Skeleton, SkeletonBlock, Tag, Text } from '../ui';
+
+const SKELETON_ROW_COUNT = 4;
 
 export function FactRow({
   fact,
@@ -27,5 +29,21 @@ export function FactRow({
         </Text>
       </View>
     </ListRow>
+  );
+}
+
+export function FactListSkeleton(): ReactElement {
+  return (
+    <Skeleton className="gap-3 pt-1">
+      <SkeletonBlock className="h-3 w-1/5 rounded-full" />
+      <ListGroup>
+        {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+          <ListRow key={index}>
+            <SkeletonBlock className="my-1 h-3.5 w-3/5 rounded-full" />
+            <SkeletonBlock className="my-1 h-2.5 w-2/5 rounded-full" />
+          </ListRow>
+        ))}
+      </ListGroup>
+    </Skeleton>
   );
 }

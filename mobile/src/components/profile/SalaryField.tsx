@@ -8,7 +8,7 @@ export function SalaryField<Values extends FieldValues>(
 ): ReactElement {
   return (
     <FormTextField
-      label="Lowest pay you’d accept"
+      label="Minimum salary"
       placeholder="Like 60k or $60,000"
       hint="In US dollars a year. We won’t suggest careers that usually pay less."
       keyboardType="numbers-and-punctuation"

@@ -1,12 +1,21 @@
+import { createErrorResponse } from '../../../dev/fakeApi/responses';
 import { runAction } from '../../../test/actions';
 import { createDeferred } from '../../../test/createDeferred';
-import { buildCareerProfile, buildFact, buildPage } from '../../../test/fixtures';
+import { readStorage } from '../../../test/device';
+import { buildCareerProfile, buildFact, buildMessage, buildPage } from '../../../test/fixtures';
 import { renderAppHook } from '../../../test/renderApp';
+import { useSession } from '../../stores/sessionContext';
 import { useCareer, useCareers } from '../careers';
-import { useCreateFact, useDeleteFact, useMemoryFacts } from '../memory';
+import { useCreateFact, useDeleteFact, useDeleteSourceMessage, useMemoryFacts } from '../memory';
+import { queryKeys } from '../queryKeys';
 import { useRecommendations } from '../recommendations';
 
-const regionFact = buildFact({ attribute: 'region', value: 'US-OH' });
+const sourceMessage = buildMessage({ text: 'I live in Ohio' });
+const regionFact = buildFact({
+  attribute: 'region',
+  value: 'US-OH',
+  sourceMessageId: sourceMessage.id,
+});
 const interestFact = buildFact();
 
 /** Later GET /memory requests stay pending, so `facts` shows only the mutation's own update. */
@@ -16,6 +25,8 @@ async function renderMemory(routes) {
       facts: useMemoryFacts().data,
       createFact: useCreateFact(),
       deleteFact: useDeleteFact(),
+      deleteSourceMessage: useDeleteSourceMessage(),
+      queryClient: useSession().queryClient,
       dependentQueries: [useRecommendations(), useCareers({}), useCareer('29-1141.00')],
     }),
     {
@@ -28,6 +39,7 @@ async function renderMemory(routes) {
   app.api.setRoutes({
     'GET /memory': () => createDeferred().promise,
     'DELETE /memory/{id}': () => undefined,
+    'DELETE /messages/{id}': () => undefined,
     ...routes,
   });
   return app;
@@ -53,6 +65,37 @@ test('removes only the deleted fact', async () => {
   await runAction(() => result.current.deleteFact.mutate(regionFact));
 
   expect(result.current.facts).toEqual([interestFact]);
+});
+
+test('removes a fact that the server has already deleted', async () => {
+  const { result } = await renderMemory({
+    'DELETE /memory/{id}': () => createErrorResponse(404, 'not_found'),
+  });
+
+  await runAction(() => result.current.deleteFact.mutate(regionFact));
+
+  expect(result.current.facts).toEqual([interestFact]);
+});
+
+test('removes the facts of a deleted source message', async () => {
+  const { result } = await renderMemory();
+
+  await runAction(() => result.current.deleteSourceMessage.mutate(sourceMessage));
+
+  expect(result.current.facts).toEqual([interestFact]);
+});
+
+test('removes only the deleted source message from the offline cache', async () => {
+  const { result } = await renderMemory();
+  const page = buildPage([sourceMessage, buildMessage({ text: 'Another message' })]);
+  const queryKey = queryKeys.messages(sourceMessage.conversationId);
+  result.current.queryClient.setQueryData(queryKey, { pages: [page], pageParams: [undefined] });
+
+  await runAction(() => result.current.deleteSourceMessage.mutate(sourceMessage));
+
+  const storedText = JSON.stringify(await readStorage());
+  expect(storedText).toContain('Another message');
+  expect(storedText).not.toContain('I live in Ohio');
 });
 
 test('replaces the typed fact that has the same attribute', async () => {

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { DeleteAccountSheet } from '../../components/profile/DeleteAccountSheet';
+import { DeletionSummary } from '../../components/profile/DeletionSummary';
 import { ConfirmSheet, ListGroup, ListRow, showToast } from '../../components/ui';
 import { useSheets } from '../../hooks/useSheets';
 import { useDeleteAccount } from '../../queries/account';
@@ -54,31 +55,46 @@ export function AccountActions({ isOffline }: { isOffline: boolean }): ReactElem
         {...getSheetProps('clearMemory')}
         isDestructive
         title="Clear all memory?"
-        message="Everything Metier remembers about you goes, with your quiz answers and fit scores. Your chats, plans and saved careers stay, and a counselor can still read the chat you’re in. This can’t be undone."
+        message="This can’t be undone."
         confirmLabel="Clear all memory"
         onConfirm={() =>
           clearMemory.mutateAsync().then(() => showToast({ message: 'Memory cleared' }))
         }
-      />
+      >
+        <DeletionSummary
+          deletedText="Everything Metier remembers, your quiz answers and fit scores."
+          retainedText="Your chats, plans and saved careers. A counselor still reads the chat you’re in."
+        />
+      </ConfirmSheet>
       <ConfirmSheet
         {...getSheetProps('deleteConversations')}
         isDestructive
         title="Delete all chats?"
-        message="Every chat goes, archived ones and drafts too, along with memory marked “From chat”. The rest of your memory, your plans, saved careers and fit scores stay. This can’t be undone."
+        message="This can’t be undone."
         confirmLabel="Delete all chats"
         onConfirm={() =>
           deleteAllConversations
             .mutateAsync()
             .then(() => showToast({ message: 'All chats deleted' }))
         }
-      />
+      >
+        <DeletionSummary
+          deletedText="Every chat and draft, archived ones too, and memory marked “From chat”."
+          retainedText="The rest of your memory, your plans, saved careers, fit scores and replies you reported."
+        />
+      </ConfirmSheet>
       <ConfirmSheet
         {...getSheetProps('signOut')}
         title="Sign out?"
-        message="Your chats, memory, plans and saved careers stay in your account. This phone’s copy goes, with any drafts, unsent messages and unsaved quiz answers."
+        message="You can sign back in any time."
         confirmLabel="Sign out"
         onConfirm={signOut}
-      />
+      >
+        <DeletionSummary
+          deletedText="This phone’s offline copy, drafts, unsent messages and unsaved quiz answers."
+          retainedText="Your account, with its chats, memory, plans and saved careers."
+        />
+      </ConfirmSheet>
       <DeleteAccountSheet
         {...getSheetProps('deleteAccount')}
         onConfirm={() => deleteAccount.mutateAsync()}

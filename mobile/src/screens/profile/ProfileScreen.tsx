@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useRef, useState, type ReactElement } from 'react';
 import { CategoryHeader } from '../../components/profile/CategoryHeader';
-import { FactRow } from '../../components/profile/FactRow';
+import { FactListSkeleton, FactRow } from '../../components/profile/FactRow';
 import { MissingAttributes } from '../../components/profile/MissingAttributes';
 import {
   Button,
@@ -87,7 +87,7 @@ export function ProfileScreen(): ReactElement {
                 />
               }
             />
-            <QueryStatus query={factsQuery} subject="your memory" />
+            <QueryStatus query={factsQuery} subject="your memory" skeleton={<FactListSkeleton />} />
           </>
         }
         ListEmptyComponent={

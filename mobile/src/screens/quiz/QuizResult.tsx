@@ -85,8 +85,8 @@ export function QuizResult({
             title="Careers that match"
             subtitle={
               isOnboarding
-                ? 'You can explore these in Careers once you’re set up.'
-                : 'From your answers and what Metier remembers.'
+                ? 'You can explore them once you’re set up.'
+                : 'Based on all you’ve shared.'
             }
             action={
               !isOnboarding && (
