@@ -1,4 +1,5 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
+import { request, type Dispatcher } from 'undici';
 import { z } from 'zod';
 import type { ModelConfig } from '../config.ts';
 import { AppError } from '../errors.ts';
@@ -29,41 +30,44 @@ const REPLY_FORMAT = createResponseFormat('counselor_reply', modelReplySchema);
 const FACTS_FORMAT = createResponseFormat('memory_facts', modelFactsSchema);
 
 /** Returns null unless `response` is a 429 that asks for a short delay. */
-function getRetryDelayMs({ status, headers }: Response): number | null {
-  const delaySeconds = Number(headers.get('retry-after') ?? Infinity);
-  const delayMs = Number(headers.get('retry-after-ms') ?? delaySeconds * 1000);
-  return status === 429 && delayMs <= MAX_RETRY_DELAY_MS ? delayMs : null;
+function getRetryDelayMs({ statusCode, headers }: Dispatcher.ResponseData): number | null {
+  const delaySeconds = Number(headers['retry-after'] ?? Infinity);
+  const delayMs = Number(headers['retry-after-ms'] ?? delaySeconds * 1000);
+  return statusCode === 429 && delayMs <= MAX_RETRY_DELAY_MS ? delayMs : null;
 }
 
-async function requireSuccessBody({ ok, status, body }: Response): Promise<ResponseBody> {
-  if (ok && body) return body;
-  if (body) assertPromptNotFiltered(await readBodyText(body));
-  throw new AppError('model_unavailable', `The model service answered with status ${status}`);
+async function requireSuccessBody({
+  statusCode,
+  body,
+}: Dispatcher.ResponseData): Promise<ResponseBody> {
+  if (statusCode < 300) return body;
+  assertPromptNotFiltered(await readBodyText(body));
+  throw new AppError('model_unavailable', `The model service answered with status ${statusCode}`);
 }
 
 export function createChatCompletionsClient(config: ModelConfig): ModelClient {
   const url = `${config.MODEL_BASE_URL.replace(/\/$/, '')}/chat/completions`;
   const headers = {
     'Content-Type': 'application/json',
+    'User-Agent': 'metier',
     ...(config.MODEL_API_KEY && { Authorization: `Bearer ${config.MODEL_API_KEY}` }),
   };
 
   async function requestCompletion(parameters: object, signal: AbortSignal): Promise<ResponseBody> {
-    const request: RequestInit = {
+    const options = {
       method: 'POST',
       headers,
       body: JSON.stringify({ model: config.MODEL_NAME, store: false, ...parameters }),
-      // With 'error', Node 20 and 22 stop honoring the signal after a garbage collection.
-      redirect: 'manual',
       signal,
     };
-    const response = await fetch(url, request);
+    // The web streams of `fetch` cost more CPU for each token than the Node stream of `request`.
+    const response = await request(url, options);
     const retryDelayMs = getRetryDelayMs(response);
     if (retryDelayMs === null) return requireSuccessBody(response);
 
-    await response.body?.cancel();
+    await response.body.dump();
     await waitForTimeout(retryDelayMs, undefined, { signal });
-    return requireSuccessBody(await fetch(url, request));
+    return requireSuccessBody(await request(url, options));
   }
 
   return {

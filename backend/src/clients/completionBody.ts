@@ -10,22 +10,22 @@ const MAX_STREAM_LENGTH = 20_000_000;
 
 export type ResponseBody = AsyncIterable<Uint8Array>;
 
-async function* decodeBody(body: ResponseBody, maxLength: number): AsyncGenerator<string> {
+/** Returns a function that decodes each chunk of one response, and throws past `maxLength`. */
+function createChunkDecoder(maxLength: number): (bytes: Uint8Array) => string {
   const decoder = new TextDecoder();
   let length = 0;
-  for await (const bytes of body) {
+  return (bytes) => {
     const text = decoder.decode(bytes, { stream: true });
     length += text.length;
-    if (length > maxLength) {
-      throw new AppError('model_unavailable', `The model response exceeds ${maxLength} characters`);
-    }
-    yield text;
-  }
+    if (length <= maxLength) return text;
+    throw new AppError('model_unavailable', `The model response exceeds ${maxLength} characters`);
+  };
 }
 
 export async function readBodyText(body: ResponseBody): Promise<string> {
+  const decodeChunk = createChunkDecoder(MAX_PAYLOAD_LENGTH);
   let bodyText = '';
-  for await (const text of decodeBody(body, MAX_PAYLOAD_LENGTH)) bodyText += text;
+  for await (const bytes of body) bodyText += decodeChunk(bytes);
   return bodyText;
 }
 
@@ -38,6 +38,7 @@ export async function readContent(body: ResponseBody): Promise<string> {
 /** Yields the answer of a streamed completion, and an empty string for each reasoning event. */
 export async function* readContentFragments(body: ResponseBody): AsyncGenerator<string> {
   const removeThinkBlock = createThinkBlockFilter();
+  const decodeChunk = createChunkDecoder(MAX_STREAM_LENGTH);
   const pendingEvents: string[] = [];
   let hasDoneEvent = false;
   let hasFinishReason = false;
@@ -55,8 +56,8 @@ export async function* readContentFragments(body: ResponseBody): AsyncGenerator<
     },
   });
 
-  for await (const text of decodeBody(body, MAX_STREAM_LENGTH)) {
-    parser.feed(text);
+  for await (const bytes of body) {
+    parser.feed(decodeChunk(bytes));
     for (const data of pendingEvents.splice(0)) {
       const part = parseCompletionPayload(data);
       hasFinishReason ||= part.isFinished;

@@ -115,7 +115,7 @@ describe('an invalid model stream', () => {
 
   it('is rejected when its connection is reset', async () => {
     await expect(readScriptedStream([TEXT_FRAME, new Error('reset')])).rejects.toThrow(
-      'terminated',
+      'other side closed',
     );
   });
 });
