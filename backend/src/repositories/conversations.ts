@@ -36,11 +36,14 @@ const SELECT_CONVERSATIONS = `
     ) AS snippetText
   FROM conversations c`;
 
-function mapConversation({ titleText, snippetText, ...row }: ConversationRow): Conversation {
+function mapConversation(row: ConversationRow): Conversation {
   return {
-    ...row,
-    title: formatTitle(titleText),
-    snippet: formatSnippet(snippetText),
+    id: row.id,
+    counselorId: row.counselorId,
+    planId: row.planId,
+    status: row.status,
+    title: formatTitle(row.titleText),
+    snippet: formatSnippet(row.snippetText),
     createdAt: row.createdAt.toISOString(),
     lastMessageAt: row.lastMessageAt.toISOString(),
   };

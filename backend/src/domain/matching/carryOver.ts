@@ -1,4 +1,5 @@
 import type { CareerCategory } from '../../schemas/careerEnums.ts';
+import { memoizePerIndex } from '../memoizePerIndex.ts';
 import { listElementFeatures } from './features.ts';
 import type { CareerEntry, MatchingIndex } from './matchingIndex.ts';
 import { interpolate } from './scores.ts';
@@ -9,6 +10,7 @@ const RELATED_CAREER_CARRY_OVER = 0.55;
 const NEIGHBORING_SUPERVISOR_CARRY_OVER = 0.45;
 const SAME_CATEGORY_CARRY_OVER = 0.25;
 const SHARED_FEATURE_WEIGHT = 0.6;
+const CACHED_JOB_COUNT = 1_000;
 
 /** Fields whose supervisors are hired for running a team and a budget rather than for a craft. */
 const GENERAL_MANAGEMENT_CATEGORIES: CareerCategory[] = [
@@ -70,7 +72,7 @@ function computeSharedFeatures(index: MatchingIndex, job: CareerEntry): Float32A
 }
 
 /** How much of the experience in `job` carries over to each career, from 0 to 1. */
-export function computeCarryOver(index: MatchingIndex, job: CareerEntry): Float32Array {
+function computeCarryOver(index: MatchingIndex, job: CareerEntry): Float32Array {
   const carryOver = computeSharedFeatures(index, job);
   for (const target of index.entries) {
     const share = SHARED_FEATURE_WEIGHT * (carryOver[target.careerIndex] ?? 0);
@@ -78,3 +80,5 @@ export function computeCarryOver(index: MatchingIndex, job: CareerEntry): Float3
   }
   return carryOver;
 }
+
+export const getCarryOver = memoizePerIndex(CACHED_JOB_COUNT, computeCarryOver);

@@ -70,11 +70,13 @@ export function buildUserProfile(index: MatchingIndex, facts: FactContent[]): Us
   const { interests, traits, skills, studies } = textFacts;
   const jobs = currentJob ? [currentJob, ...textFacts.jobs] : textFacts.jobs;
   const interestVector = interestScores && createInterestVector(interestScores);
+  // On Node 20, a literal that starts with a spread gets a new hidden class on every call, which
+  // slows each of the thousands of property reads in a ranking.
   return {
+    currentCareer,
     ...typedValues,
     ...textFacts,
     jobs,
-    currentCareer,
     assumedEducationLevel: educationLevel ?? assumeEducationLevel(currentCareer),
     basis: getBasis([...interests, ...traits, ...jobs, ...studies, ...skills], interestVector),
     interestVector,

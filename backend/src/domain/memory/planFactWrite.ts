@@ -13,8 +13,17 @@ export type FactWrite =
 
 const DURATION_PATTERN = /\b(?:years?|yrs?|months?)\b/i;
 
+/** Each candidate is compared with up to 200 facts, so a fact's text is parsed only once. */
+const subjectsByFact = new WeakMap<FactContent, string>();
+
+function getSubject(fact: FactContent): string {
+  const subject = subjectsByFact.get(fact) ?? parseSentiment(fact.text).subject;
+  subjectsByFact.set(fact, subject);
+  return subject;
+}
+
 function hasSameSubject(first: FactContent, second: FactContent): boolean {
-  return parseSentiment(first.text).subject === parseSentiment(second.text).subject;
+  return getSubject(first) === getSubject(second);
 }
 
 /** "Works as a baker" adds nothing to "Baker, 6 years", but a new duration does. */

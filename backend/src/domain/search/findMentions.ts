@@ -70,7 +70,7 @@ function areListedTogether(first: PhraseOccurrence, second: PhraseOccurrence): b
 export function findMentions(index: SearchIndex, message: string): Phrase[] {
   const isAllCapitals = message === message.toUpperCase();
   const candidates = findPhraseOccurrences(index, message)
-    .map((occurrence) => ({ ...occurrence, certainty: getCertainty(occurrence, isAllCapitals) }))
+    .map((occurrence) => ({ certainty: getCertainty(occurrence, isAllCapitals), ...occurrence }))
     .filter(({ certainty }) => certainty !== 'none');
   const phrases = candidates
     .filter(

@@ -107,9 +107,9 @@ export function findPhraseOccurrences(index: SearchIndex, message: string): Phra
 
   const wordCount = tokens.filter(({ keyword }) => !SENTENCE_END_PATTERN.test(keyword)).length;
   return spans.map((span) => ({
-    ...span,
     typedWords: tokens.slice(span.startIndex, span.endIndex).map((token) => token.typedText),
     context: getContext(tokens, span.startIndex, span.endIndex),
     isWholeMessage: span.endIndex - span.startIndex === wordCount,
+    ...span,
   }));
 }

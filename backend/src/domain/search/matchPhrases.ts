@@ -24,7 +24,7 @@ export function weighTerms(index: SearchIndex, terms: QueryTerm[]): WeightedTerm
     return Math.sqrt(Math.log1p(index.careers.length / careerCount));
   }
   const totalRarity = terms.reduce((sum, term) => sum + getRarity(term), 0);
-  return terms.map((term) => ({ ...term, weight: getRarity(term) / totalRarity }));
+  return terms.map((term) => ({ weight: getRarity(term) / totalRarity, ...term }));
 }
 
 function findSimilarPhrases(index: SearchIndex, term: QueryTerm): Map<Phrase, number> {

@@ -1,4 +1,5 @@
 import type { CareerRecord } from '../../schemas/catalog.ts';
+import { memoizePerIndex } from '../memoizePerIndex.ts';
 import { createWordSet, splitWords } from '../text/terms.ts';
 import { isGenericTitle } from './ambiguousPhrases.ts';
 import { isOnetSource, isTitleSource } from './careerPhrases.ts';
@@ -13,6 +14,7 @@ const MAX_TITLE_WORD_COUNT = 5;
 /** O*NET lists "Owner" under Urologist, but a word of this many titles identifies no career. */
 const MIN_GENERIC_WORD_PHRASE_COUNT = 25;
 const MIN_PHRASE_SCORE = 0.7;
+const CACHED_TITLE_COUNT = 10_000;
 const EMPLOYER_SEPARATOR_PATTERN = /\s(?:at|for|in|with|[-–@])\s|[,(/]/i;
 const NON_JOB_WORDS = createWordSet(`
   dad father homemaker housewife mom mother mum parent retired student unemployed volunteer
@@ -44,11 +46,10 @@ function isJobNoun(index: SearchIndex, word: string, career: CareerRecord): bool
   );
 }
 
-function findSimilarCareer(index: SearchIndex, typedWords: string[]): CareerRecord | undefined {
-  if (typedWords.length > MAX_TITLE_WORD_COUNT) return undefined;
-  const words = typedWords.map((word) =>
-    isLikelyTypo(index, word) ? correctTypo(index, word) : word,
-  );
+function searchSimilarCareer(index: SearchIndex, title: string): CareerRecord | undefined {
+  const words = title
+    .split(' ')
+    .map((word) => (isLikelyTypo(index, word) ? correctTypo(index, word) : word));
   const correctedCareer = findExactCareer(index, words.join(' '));
   // A single word that is no title, such as "assistant", is part of too many.
   if (correctedCareer || words.length === 1) return correctedCareer;
@@ -57,6 +58,9 @@ function findSimilarCareer(index: SearchIndex, typedWords: string[]): CareerReco
   if (!best || best.phraseScore < MIN_PHRASE_SCORE) return undefined;
   return words.some((word) => isJobNoun(index, word, best.career)) ? best.career : undefined;
 }
+
+/** Each search takes about a millisecond, and a user's titles recur in every request of theirs. */
+const findSimilarCareer = memoizePerIndex(CACHED_TITLE_COUNT, searchSimilarCareer);
 
 /** The last words of a title name the job: "night shift nurse" is a nurse. */
 function findCareerByEnding(index: SearchIndex, words: string[]): CareerRecord | undefined {
@@ -80,7 +84,7 @@ export function resolveJobTitle(index: SearchIndex, title: string): CareerRecord
     findExactCareer(index, title) ??
     findExactCareer(index, removeQualifiers(title)) ??
     findExactCareer(index, words.join(' ')) ??
-    findSimilarCareer(index, words) ??
+    (words.length <= MAX_TITLE_WORD_COUNT ? findSimilarCareer(index, words.join(' ')) : null) ??
     findCareerByEnding(index, words) ??
     null
   );

@@ -1,7 +1,8 @@
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
 export function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ').trim();
+  // Unlike /\s+/, this skips single spaces, so most text is returned without a copy.
+  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
 }
 
 /** Ignores letter case, spacing and apostrophe style; accents and emoji stay distinct. */

@@ -1,3 +1,4 @@
+import { memoizePerIndex } from '../../memoizePerIndex.ts';
 import { findNamedCareers } from '../../search/findMentionedCareers.ts';
 import { addPostings } from '../features.ts';
 import { GENERIC_WORDS, STANDALONE_WORDS } from '../lexicon/ambiguousPhrases.ts';
@@ -13,6 +14,7 @@ const ROLE_PATTERN = /\b(?:be|being|become|becoming|as) an? |^become /i;
 /** Beside a career that the user names, other matches of the same words count this much. */
 const UNNAMED_CAREER_WEIGHT = 0.8;
 const RELATED_CAREER_STRENGTH = 0.45;
+const CACHED_PHRASE_COUNT = 1_000;
 
 const GENERIC_TERMS = new Set(extractTopicTerms(GENERIC_WORDS));
 const STANDALONE_TERMS = new Set(extractTopicTerms(STANDALONE_WORDS));
@@ -31,15 +33,29 @@ function findTopicPhrases(vocabulary: Vocabulary, { fact, subject, stance }: Cla
   return postings ? [{ text: subject, key, postings }] : phrases;
 }
 
+function computeStrengths(index: MatchingIndex, phrases: Phrase[], weight = 1): Float32Array {
+  const strengths = new Float32Array(index.entries.length);
+  for (const { postings } of phrases) addPostings(strengths, postings, weight);
+  return strengths;
+}
+
+/** Most topics have one phrase. Sharing its array keeps the profiles of running replies small. */
+const getPhraseStrengths = memoizePerIndex(
+  CACHED_PHRASE_COUNT,
+  (index: MatchingIndex, phrase: Phrase) => computeStrengths(index, [phrase]),
+);
+
 function createTopic(
   index: MatchingIndex,
   { fact }: Clause,
   label: string,
   phrases: Phrase[],
-  weight = 1,
 ): Topic {
-  const strengths = new Float32Array(index.entries.length);
-  for (const { postings } of phrases) addPostings(strengths, postings, weight);
+  const [phrase] = phrases;
+  const strengths =
+    phrase && phrases.length === 1
+      ? getPhraseStrengths(index, phrase)
+      : computeStrengths(index, phrases);
   return { fact, label, strengths, namedEntry: null };
 }
 
@@ -63,18 +79,15 @@ function createCareerTopic(
       ? clause.subject
       : lowerCaseWords(namedEntry.career.title);
   const isPositive = clause.stance === 'positive';
-  const topic = createTopic(index, clause, label, phrases, isPositive ? UNNAMED_CAREER_WEIGHT : 1);
+  const strengths = computeStrengths(index, phrases, isPositive ? UNNAMED_CAREER_WEIGHT : 1);
   const relatedIndexes = isPositive
     ? [...namedEntry.relatedIndexes, ...namedEntry.previousRoleIndexes]
     : [];
   for (const careerIndex of relatedIndexes) {
-    topic.strengths[careerIndex] = Math.max(
-      topic.strengths[careerIndex] ?? 0,
-      RELATED_CAREER_STRENGTH,
-    );
+    strengths[careerIndex] = Math.max(strengths[careerIndex] ?? 0, RELATED_CAREER_STRENGTH);
   }
-  topic.strengths[namedEntry.careerIndex] = 1;
-  return { ...topic, namedEntry };
+  strengths[namedEntry.careerIndex] = 1;
+  return { fact: clause.fact, label, strengths, namedEntry };
 }
 
 /** Empty when the clause says nothing about any career. */

@@ -2,7 +2,7 @@ import type { FactContent } from '../../../schemas/memory.ts';
 import { resolveJobTitle } from '../../search/resolveJobTitle.ts';
 import { DURATION, parseMonths } from '../../statements/rules/duration.ts';
 import { collapseWhitespace } from '../../text/text.ts';
-import { computeCarryOver } from '../carryOver.ts';
+import { getCarryOver } from '../carryOver.ts';
 import { requireEntry, type CareerEntry, type MatchingIndex } from '../matchingIndex.ts';
 import type { Topic } from './topics.ts';
 
@@ -42,7 +42,7 @@ export function resolveJob(index: MatchingIndex, fact: FactContent, title: strin
   const career = NON_JOB_PATTERN.test(title) ? null : resolveJobTitle(index.searchIndex, title);
   if (!career) return null;
   const entry = requireEntry(index, career);
-  const strengths = computeCarryOver(index, entry);
+  const strengths = getCarryOver(index, entry);
   return {
     fact,
     label: title,

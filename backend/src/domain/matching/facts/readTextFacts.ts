@@ -72,5 +72,5 @@ export function readTextFacts(index: MatchingIndex, facts: FactContent[]): TextF
   const clauses = [...unreadFacts]
     .filter(({ category }) => category !== 'demographics')
     .flatMap(splitFact);
-  return { ...readClauses(index, clauses), jobs, studies };
+  return { jobs, studies, ...readClauses(index, clauses) };
 }

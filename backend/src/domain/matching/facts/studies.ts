@@ -25,9 +25,9 @@ export function findStudies(index: MatchingIndex, fact: FactContent): Study[] {
   if (!field || NO_STUDY_PATTERN.test(fact.text)) return [];
   const subject = field.replace(FIELD_SUFFIX_PATTERN, '').trim();
   return findTopics(index, { fact, subject, stance: 'positive' }).map((topic) => ({
-    ...topic,
     fieldKey: getTopicKey(subject),
     isCompleted: !INCOMPLETE_PATTERN.test(fact.text),
+    ...topic,
   }));
 }
 

@@ -6,8 +6,8 @@ export interface Topic {
   fact: FactContent;
   /** A few of the user's words, for evidence and reasons. */
   label: string;
-  /** From 0 to 1, by `CareerEntry.careerIndex`. */
-  strengths: Float32Array;
+  /** From 0 to 1, by `CareerEntry.careerIndex`. Can be shared with other users' topics. */
+  strengths: Readonly<Float32Array>;
   /** The career that the words name, as in "wants to become a nurse". */
   namedEntry: CareerEntry | null;
 }
