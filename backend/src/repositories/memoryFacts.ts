@@ -102,6 +102,20 @@ export async function updateFact(
   );
 }
 
+export async function markFactsRestated(
+  database: Database,
+  userId: string,
+  factIds: string[],
+  updatedAt: Date,
+): Promise<void> {
+  if (factIds.length === 0) return;
+  await executeStatement(
+    database,
+    'UPDATE memory_facts SET updated_at = ? WHERE user_id = ? AND id IN (?)',
+    [updatedAt, userId, factIds],
+  );
+}
+
 /** Returns the number of deleted facts. */
 export async function deleteFacts(
   database: Database,

@@ -4,25 +4,25 @@ import { memoryFactSchema, type MemoryFact } from '../schemas/memory.ts';
 export async function insertReplacedFacts(
   database: Database,
   userId: string,
-  replacingFactId: string,
-  facts: MemoryFact[],
+  replacements: { fact: MemoryFact; replacedFacts: MemoryFact[] }[],
   replacedAt: Date,
 ): Promise<void> {
-  if (facts.length === 0) return;
+  const rows = replacements.flatMap(({ fact: replacingFact, replacedFacts }) =>
+    replacedFacts.map((fact) => [
+      fact.id,
+      userId,
+      replacingFact.id,
+      fact.sourceMessageId,
+      JSON.stringify(fact),
+      replacedAt,
+    ]),
+  );
+  if (rows.length === 0) return;
   await executeStatement(
     database,
     `INSERT INTO replaced_facts (id, user_id, replacing_fact_id, source_message_id, fact, replaced_at)
      VALUES ?`,
-    [
-      facts.map((fact) => [
-        fact.id,
-        userId,
-        replacingFactId,
-        fact.sourceMessageId,
-        JSON.stringify(fact),
-        replacedAt,
-      ]),
-    ],
+    [rows],
   );
 }
 

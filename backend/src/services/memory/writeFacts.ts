@@ -5,9 +5,9 @@ import { planFactWrite, type FactWrite } from '../../domain/memory/planFactWrite
 import { AppError } from '../../errors.ts';
 import {
   deleteFacts,
-  insertFact,
+  insertFacts,
+  markFactsRestated,
   selectFacts,
-  updateFact,
 } from '../../repositories/memoryFacts.ts';
 import { insertReplacedFacts } from '../../repositories/replacedFacts.ts';
 import { MAX_FACT_COUNT, type FactContent, type MemoryFact } from '../../schemas/memory.ts';
@@ -24,21 +24,30 @@ export async function writeFacts(
   now: Date,
 ): Promise<FactWrite[]> {
   const factsById = new Map(storedFacts.map((fact) => [fact.id, fact]));
-  const writes: FactWrite[] = [];
-  for (const { content, replacesFactId } of candidates) {
+  const writes = candidates.map(({ content, replacesFactId }) => {
     const candidate = { id: randomUUID(), ...content, ...origin, updatedAt: origin.createdAt };
     const write = planFactWrite([...factsById.values()], candidate, replacesFactId);
-    if (write.outcome === 'merged') await updateFact(transaction, userId, write.fact);
     if (write.outcome === 'inserted') {
-      const replacedIds = write.replacedFacts.map(({ id }) => id);
-      await deleteFacts(transaction, userId, replacedIds);
-      await insertFact(transaction, userId, write.fact);
-      await insertReplacedFacts(transaction, userId, write.fact.id, write.replacedFacts, now);
-      replacedIds.forEach((id) => factsById.delete(id));
+      write.replacedFacts.forEach(({ id }) => factsById.delete(id));
       factsById.set(write.fact.id, write.fact);
     }
-    writes.push(write);
-  }
+    return write;
+  });
+
+  const restatedIds = writes.flatMap((write) =>
+    write.outcome === 'merged' && write.fact.updatedAt === origin.createdAt ? write.fact.id : [],
+  );
+  const replacedIds = storedFacts.map(({ id }) => id).filter((id) => !factsById.has(id));
+  // A later candidate can have replaced an earlier one.
+  const insertions = writes
+    .filter((write) => write.outcome === 'inserted')
+    .filter(({ fact }) => factsById.has(fact.id));
+  const insertedFacts = insertions.map(({ fact }) => fact);
+
+  await markFactsRestated(transaction, userId, restatedIds, new Date(origin.createdAt));
+  await deleteFacts(transaction, userId, replacedIds);
+  await insertFacts(transaction, userId, insertedFacts);
+  await insertReplacedFacts(transaction, userId, insertions, now);
   return writes;
 }
 
