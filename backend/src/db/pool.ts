@@ -56,6 +56,8 @@ export function createPool(
     ...getConnectionOptions(config),
     connectionLimit: 10,
     queueLimit: 2_000,
+    // The driver would capture a stack for every query; queries.ts captures one only on failure.
+    trace: false,
     stream: (connection: { config: ConnectionOptions }) =>
       openSocket(connection.config, inactivityTimeoutSeconds),
   });

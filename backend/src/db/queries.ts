@@ -12,12 +12,20 @@ const CONNECTION_ERROR_CODES = [
   'POOL_ENQUEUELIMIT',
 ];
 
+/** The driver's own stack shows only its socket handler. */
+function rethrowWithCallerStack(error: Error): never {
+  Error.captureStackTrace(error, rethrowWithCallerStack);
+  throw error;
+}
+
 export async function selectRows<Row>(
   database: Database,
   sql: string,
   values: SqlValue[] = [],
 ): Promise<Row[]> {
-  const [rows] = await database.query<(Row & RowDataPacket)[]>(sql, values);
+  const [rows] = await database
+    .query<(Row & RowDataPacket)[]>(sql, values)
+    .catch(rethrowWithCallerStack);
   return rows;
 }
 
@@ -42,7 +50,7 @@ export async function executeStatement(
   sql: string,
   values: SqlValue[] = [],
 ): Promise<number> {
-  const [result] = await database.query<ResultSetHeader>(sql, values);
+  const [result] = await database.query<ResultSetHeader>(sql, values).catch(rethrowWithCallerStack);
   return result.affectedRows;
 }
 

@@ -36,6 +36,18 @@ describe('getConnectionOptions', () => {
   });
 });
 
+describe('a failed query', () => {
+  it('has its caller in the stack', async () => {
+    async function selectUnknownColumn() {
+      await selectRow(pool, 'SELECT unknown_column');
+    }
+
+    await expect(selectUnknownColumn()).rejects.toMatchObject({
+      stack: expect.stringContaining('selectUnknownColumn'),
+    });
+  });
+});
+
 describe('runTransaction', () => {
   it('rolls back when its operation throws', async () => {
     const rowBefore = await selectRow(pool, SELECT_VERSION);
