@@ -7,6 +7,7 @@ import { createPool } from './db/pool.ts';
 import { systemClock } from './domain/clock.ts';
 import { createLogger } from './logger.ts';
 import { startServer } from './server.ts';
+import { warmUpReplyPath } from './services/operations/warmUpReplyPath.ts';
 
 /** The listeners stay, because npm forwards a second copy of a signal sent to its process group. */
 function waitForStopSignal(): Promise<void> {
@@ -22,9 +23,9 @@ await runCommand(async () => {
   const logger = createLogger();
   const pool = createPool(config);
   try {
-    const server = await startServer(
-      await createApp({ pool, modelClient, mailer, clock: systemClock, logger, config }),
-    );
+    const app = await createApp({ pool, modelClient, mailer, clock: systemClock, logger, config });
+    warmUpReplyPath(app.dependencies.getCatalog());
+    const server = await startServer(app);
     const stopSignal = waitForStopSignal();
     logger.info({ port: server.port }, 'Server started');
 
