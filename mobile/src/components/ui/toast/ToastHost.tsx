@@ -11,9 +11,9 @@ import { useAnnouncement } from '../useAnnouncement';
 import { useIsCompact } from '../useIsCompact';
 import { hideToast, type ToastOptions } from './toast';
 
-function ToastCapsule({ message, icon, action }: ToastOptions): ReactElement {
+function ToastCapsule({ message, icon, action, isAnnouncementQueued }: ToastOptions): ReactElement {
   const maxLineCount = useIsCompact() ? 4 : 2;
-  useAnnouncement(message);
+  useAnnouncement(message, { isQueued: isAnnouncementQueued });
   return (
     <View
       className="mx-gutter min-h-touch flex-row items-center gap-2 rounded-sheet bg-toast px-4"

@@ -10,6 +10,8 @@ export interface ToastOptions {
   message: string;
   icon?: LucideIcon;
   action?: { label: string; onPress: () => void };
+  /** For a toast that can appear while a screen reader is reading something else. */
+  isAnnouncementQueued?: boolean;
 }
 
 /** Replaces the toast that is showing, if any. */
