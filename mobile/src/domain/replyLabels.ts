@@ -1,5 +1,5 @@
-import type { CareerSummary, MemoryFact } from '../generated/api';
-import { getRegionName, isUsState } from './regions';
+import type { CareerSummary, MemoryFact, Region } from '../generated/api';
+import { formatRegionSuffix } from './regions';
 import { formatSalary } from './salary';
 
 /** About two lines of the toast. */
@@ -17,10 +17,11 @@ export function formatSavedFacts(facts: MemoryFact[]): string {
   return `Remembered: ${listedTexts.join(', ')}${suffix}`;
 }
 
-/** "$98K median" or "$83K median in Ohio". */
-export function formatMedianSalary(career: CareerSummary): string {
-  const suffix = isUsState(career.region) ? ` in ${getRegionName(career.region)}` : '';
-  return `${formatSalary(career, { isCompact: true })} median${suffix}`;
+/** "$83K median (OH)". A national figure says "(US)" when the user has another region. */
+export function formatMedianSalary(career: CareerSummary, userRegion: Region | null): string {
+  const salary = formatSalary(career, { isCompact: true });
+  const isNationalFallback = career.region === 'US' && (userRegion ?? 'US') !== 'US';
+  return `${salary} median${isNationalFallback ? ' (US)' : formatRegionSuffix(career.region)}`;
 }
 
 export function formatFitBasis(factCount: number): string {

@@ -25,6 +25,7 @@ export function useSavedFactsToast(): (facts: MemoryFact[]) => void {
         message: formatSavedFacts(facts),
         icon: Sparkles,
         action: { label: 'Undo', onPress: handleUndo },
+        isAnnouncementQueued: true,
       });
     },
     [queryClient, signal, undoFacts],

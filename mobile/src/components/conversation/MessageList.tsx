@@ -3,12 +3,23 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { MessageRow } from '../../domain/messageRows';
-import { sizes } from '../../theme/layout';
-import { IconButton, ScreenList } from '../ui';
+import { shadows, sizes } from '../../theme/layout';
+import { Icon, ScreenList, Touchable } from '../ui';
 import { useMessageScroll } from './useMessageScroll';
 
 /** Rows carry the top padding, so a row that is scrolled to the top clears the header's fade. */
 const CONTENT_STYLE = { paddingHorizontal: sizes.gutter, paddingBottom: sizes.fade };
+
+const SCROLL_EVENT_INTERVAL_MS = 16;
+const MAX_SHORT_QUESTION_LENGTH = 200;
+
+/** The list opens at the last question, or at its reply when the question would fill the screen. */
+function getInitialIndex(rows: MessageRow[]): number {
+  const row = rows.at(-2);
+  const isShortQuestion =
+    row?.type === 'userMessage' && row.text.length <= MAX_SHORT_QUESTION_LENGTH;
+  return rows.length - (isShortQuestion ? 2 : 1);
+}
 
 interface MessageListProps {
   /** Oldest first, and not empty. */
@@ -29,7 +40,7 @@ export function MessageList({
   footer,
 }: MessageListProps): ReactElement {
   const listRef = useRef<FlashListRef<MessageRow>>(null);
-  const [lastQuestionIndex] = useState(Math.max(rows.length - 2, 0));
+  const [initialIndex] = useState(() => getInitialIndex(rows));
   const { scrollProps, isJumpButtonVisible, jumpToLatest } = useMessageScroll(
     listRef,
     rows,
@@ -45,16 +56,27 @@ export function MessageList({
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.type === 'userMessage' ? 'user' : 'assistant')}
         renderItem={({ item }) => <View className="pt-5">{renderRow(item)}</View>}
-        initialScrollIndex={lastQuestionIndex}
+        keyboardDismissMode="interactive"
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
+        initialScrollIndex={initialIndex}
         maintainVisibleContentPosition={{ disabled: false }}
         contentContainerStyle={CONTENT_STYLE}
         ListFooterComponent={footer}
       />
       {topOverlay && <View className="absolute top-6 self-center">{topOverlay}</View>}
       {isJumpButtonVisible && (
-        <View className="absolute bottom-4 self-center">
-          <IconButton icon={ArrowDown} label="Jump to latest" onPress={jumpToLatest} />
-        </View>
+        <Touchable
+          aria-label="Jump to latest"
+          onPress={jumpToLatest}
+          className="absolute bottom-3 size-touch items-center justify-center self-center"
+        >
+          <View
+            className="size-9 items-center justify-center rounded-full bg-primary"
+            style={shadows.floating}
+          >
+            <Icon icon={ArrowDown} size="button" color="page" />
+          </View>
+        </Touchable>
       )}
     </>
   );

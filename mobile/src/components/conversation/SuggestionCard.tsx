@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EDUCATION_LABELS } from '../../domain/careerLabels';
 import { formatMedianSalary } from '../../domain/replyLabels';
-import type { CareerSuggestion, CareerSummary } from '../../generated/api';
+import type { CareerSuggestion, CareerSummary, Region } from '../../generated/api';
 import { OutlookTag } from '../careers/OutlookTag';
 import { Card, Icon, joinClasses, playHaptic, Tag, Text, Touchable } from '../ui';
 import { BrokenLimits } from './BrokenLimits';
@@ -53,6 +53,7 @@ function CardAction({
 
 interface SuggestionCardProps {
   suggestion: CareerSuggestion;
+  userRegion: Region | null;
   isSaved: boolean;
   isRejected: boolean;
   isOnline: boolean;
@@ -63,6 +64,7 @@ interface SuggestionCardProps {
 
 export function SuggestionCard({
   suggestion,
+  userRegion,
   isSaved,
   isRejected,
   isOnline,
@@ -78,7 +80,7 @@ export function SuggestionCard({
         <Text variant="small">{reason}</Text>
         {career && (
           <View className="flex-row flex-wrap gap-1.5">
-            <Tag label={formatMedianSalary(career)} />
+            <Tag label={formatMedianSalary(career, userRegion)} />
             <OutlookTag outlook={career.growthOutlook} />
             <Tag label={EDUCATION_LABELS[career.educationLevel].short} />
           </View>
@@ -89,7 +91,7 @@ export function SuggestionCard({
         <View className="-mb-3 mt-0.5 flex-row flex-wrap items-center justify-between gap-x-4 px-1">
           <CardAction
             label={isSaved ? 'Saved' : 'Save'}
-            aria-label={isSaved ? `Remove ${title} from saved` : `Save ${title}`}
+            aria-label={`${isSaved ? 'Remove from saved' : 'Save'}: ${title}`}
             icon={Bookmark}
             isActive={isSaved}
             isDisabled={!isOnline}

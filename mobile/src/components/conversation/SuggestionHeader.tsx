@@ -21,11 +21,11 @@ export function SuggestionHeader({
         <Text variant={isLarge ? 'heading' : 'body'} weight="semibold">
           {title}
         </Text>
-        <View className="flex-row flex-wrap gap-x-2">
+        <View className="flex-row flex-wrap gap-x-1">
           <FitLabelText label={fitLabel} />
           {isFirstGuess && (
             <Text variant="small" color="secondary">
-              First guess
+              · First guess
             </Text>
           )}
         </View>

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { MessageRow } from '../../domain/messageRows';
 
 const FOLLOW_TOLERANCE = 24;
-const JUMP_BUTTON_MIN_DISTANCE = 120;
+const JUMP_BUTTON_MIN_DISTANCE = 56;
 /** The part of the viewport that a long question keeps above its reply. */
 const MAX_QUESTION_RATIO = 0.3;
 
@@ -87,7 +87,8 @@ export function useMessageScroll(
     scrollProps: {
       onContentSizeChange(_, contentHeight) {
         metricsRef.current.contentHeight = contentHeight;
-        followContent(isAnimated && modeRef.current === 'turn');
+        // An animation for each streamed line would compete with the user's own scrolling.
+        followContent(isAnimated && modeRef.current === 'turn' && !isReplyPending);
       },
       onLayout({ nativeEvent: { layout } }) {
         const { offset, viewportHeight } = metricsRef.current;

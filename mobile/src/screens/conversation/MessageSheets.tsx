@@ -9,10 +9,12 @@ import { useConversationContext } from './conversationContext';
 const DELETE_TEXTS = {
   user: {
     title: 'Delete this message?',
+    confirmLabel: 'Delete message',
     message: 'Anything Metier remembered from it is deleted too. This can’t be undone.',
   },
   assistant: {
     title: 'Delete this reply?',
+    confirmLabel: 'Delete reply',
     message: 'Your message stays, and so does anything you saved. This can’t be undone.',
   },
 };
@@ -36,7 +38,6 @@ export function MessageSheets({ conversationId }: { conversationId: string }): R
           <ConfirmSheet
             {...getSheetProps('delete')}
             {...DELETE_TEXTS[message.role]}
-            confirmLabel="Delete"
             isDestructive
             onConfirm={() => deleteMessage.mutateAsync({ id: message.id })}
           />

@@ -24,8 +24,8 @@ export function ReplySuggestions({ message }: { message: Message }): ReactElemen
   const savedCareers = useSavedCareers().data ?? [];
   const setCareerSaved = useSetCareerSaved();
   const { rejectCareer, rejectedCareerIds } = useRejectCareer();
-  const currentCareerId = useAccount().data?.currentCareer?.id;
-  const comparison = buildReplyComparison(message, currentCareerId, rejectedCareerIds);
+  const account = useAccount().data;
+  const comparison = buildReplyComparison(message, account?.currentCareer?.id, rejectedCareerIds);
 
   function renderCard(suggestion: CareerSuggestion): ReactElement {
     const { careerId, title, breakdown } = suggestion;
@@ -44,6 +44,7 @@ export function ReplySuggestions({ message }: { message: Message }): ReactElemen
       <SuggestionCard
         key={careerId ?? title}
         suggestion={suggestion}
+        userRegion={account?.region ?? null}
         isSaved={isSaved}
         isRejected={careerId !== null && rejectedCareerIds.has(careerId)}
         isOnline={isOnline}
