@@ -23,8 +23,12 @@ function createProject(platform) {
     testMatch: ['**/__tests__/*.test.{ts,tsx}'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/resetDevice.ts'],
-    // Metro uses this source entry. The CommonJS build's worklets capture all of react-native.
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    // Metro uses these source entries. The CommonJS builds' worklets capture all of react-native.
+    moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [
       `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,

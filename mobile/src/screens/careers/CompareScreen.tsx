@@ -40,8 +40,15 @@ export function CompareScreen(): ReactElement {
     if (needsCareers)
       return <Button label="Search for a career" onPress={() => openSheet('add')} />;
     if (careers.length < MIN_COMPARED_CAREER_COUNT) return null;
+    const [specialistId, ...otherSpecialistIds] = new Set(
+      careers.map((career) => career.counselorId),
+    );
     return (
-      <StartConversationButton label="Talk it through" message={buildComparisonRequest(careers)} />
+      <StartConversationButton
+        label="Talk it through"
+        counselorId={otherSpecialistIds.length === 0 ? specialistId : undefined}
+        message={buildComparisonRequest(careers)}
+      />
     );
   }
 

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../../dev/fakeApi/responses';
 import { pressButton } from '../../../../test/actions';
 import { createCareerRoutes } from '../../../../test/careerRoutes';
-import { buildCareerFit, buildCareerProfile } from '../../../../test/fixtures';
+import {
+  buildCareerFit,
+  buildCareerProfile,
+  buildCounselor,
+  buildPage,
+} from '../../../../test/fixtures';
 import { renderApp } from '../../../../test/renderApp';
 
 const nurse = buildCareerProfile({ fit: buildCareerFit(), isEducationMet: true });
@@ -152,3 +157,24 @@ test.each([
 
   expect(api.getRequests('POST /conversations/{id}/messages')[0].body).toMatchObject(expected);
 });
+
+test.each([
+  ['healthcare', 'healthcare'],
+  ['hospitality', 'general'],
+])(
+  'talks through a healthcare and a %s career with the %s counselor',
+  async (counselorId, expectedId) => {
+    const careers = [
+      { ...nurse, counselorId: 'healthcare' },
+      { ...chef, counselorId },
+    ];
+    const { api } = await renderComparison(careers, {
+      ...createCareerRoutes(careers, careers),
+      'GET /counselors': () => buildPage([buildCounselor(), buildCounselor({ id: 'healthcare' })]),
+    });
+
+    await pressButton('Talk it through');
+
+    expect(api.getRequests('POST /conversations')[0].body).toEqual({ counselorId: expectedId });
+  },
+);
