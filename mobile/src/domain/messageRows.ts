@@ -31,6 +31,10 @@ export function findReply(messages: Message[], userMessageId: string): Message |
   return messages.find(({ replyToMessageId }) => replyToMessageId === userMessageId);
 }
 
+export function isCrisisReply(row: MessageRow | undefined): boolean {
+  return row?.type === 'reply' && row.message.isCrisis;
+}
+
 function getReplyKey(userMessageId: string): string {
   return `reply:${userMessageId}`;
 }

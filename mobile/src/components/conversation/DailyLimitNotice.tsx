@@ -15,7 +15,7 @@ export function DailyLimitNotice({ onGetHelp }: { onGetHelp: () => void }): Reac
           {message}
         </Text>
         <View className="-mt-2 flex-row flex-wrap items-center gap-x-1.5">
-          <Text variant="small" color="secondary">
+          <Text variant="small" color="secondary" className="py-3">
             In a crisis?
           </Text>
           <TextButton label="Get help now" color="orangeText" onPress={onGetHelp} />

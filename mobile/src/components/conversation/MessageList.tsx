@@ -68,7 +68,7 @@ export function MessageList({
         <Touchable
           aria-label="Jump to latest"
           onPress={jumpToLatest}
-          className="absolute bottom-3 size-touch items-center justify-center self-center"
+          className="absolute bottom-3 right-2 size-touch items-center justify-center"
         >
           <View
             className="size-9 items-center justify-center rounded-full bg-primary"

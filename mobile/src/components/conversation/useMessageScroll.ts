@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { MessageRow } from '../../domain/messageRows';
+import { isCrisisReply, type MessageRow } from '../../domain/messageRows';
 
 const FOLLOW_TOLERANCE = 24;
 const JUMP_BUTTON_MIN_DISTANCE = 56;
@@ -45,7 +45,9 @@ export function useMessageScroll(
     if (modeRef.current === 'end') return getMaxOffset();
     const questionTop = listRef.current?.getLayout(rows.length - 2)?.y ?? 0;
     const replyTop = listRef.current?.getLayout(rows.length - 1)?.y ?? 0;
-    const maxQuestionHeight = metricsRef.current.viewportHeight * MAX_QUESTION_RATIO;
+    // The help line of a crisis reply needs the whole viewport on a small phone.
+    const questionRatio = isCrisisReply(lastRow) ? 0 : MAX_QUESTION_RATIO;
+    const maxQuestionHeight = metricsRef.current.viewportHeight * questionRatio;
     return Math.min(Math.max(questionTop, replyTop - maxQuestionHeight), getMaxOffset());
   }
 

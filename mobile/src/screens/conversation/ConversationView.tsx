@@ -12,6 +12,7 @@ import {
   useGoBack,
 } from '../../components/ui';
 import type { MessageRequest } from '../../domain/messageRequests';
+import { isCrisisReply } from '../../domain/messageRows';
 import type { Conversation } from '../../generated/api';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { MessageRows } from '../../hooks/useMessageRows';
@@ -44,7 +45,6 @@ export function ConversationView({
   const goBack = useGoBack();
   // The keyboard covers the bottom inset, so the footer's padding slides behind it.
   const keyboardOffset = KEYBOARD_GAP - useBottomInset();
-  const lastRow = rows.at(-1);
 
   const context = {
     counselorId: conversation.counselorId,
@@ -87,7 +87,7 @@ export function ConversationView({
             <ConversationFooter
               conversation={conversation}
               inputRef={inputRef}
-              isAfterCrisisReply={lastRow?.type === 'reply' && lastRow.message.isCrisis}
+              isAfterCrisisReply={isCrisisReply(rows.at(-1))}
             />
           }
         >

@@ -1,4 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
+import { buildMessage } from '../../../../test/fixtures';
 import { useMessageScroll } from '../useMessageScroll';
 
 const VIEWPORT_HEIGHT = 600;
@@ -10,7 +11,7 @@ function renderScroll({ lastRowType = 'pendingReply', questionHeight = 70 } = {}
   const list = { getLayout: (index) => ({ y: rowTops[index] }), scrollToOffset: jest.fn() };
   const rows = [
     { key: 'question', type: 'userMessage' },
-    { key: 'reply', type: lastRowType },
+    { key: 'reply', type: lastRowType, message: buildMessage({ role: 'assistant' }) },
   ];
   const { result } = renderHook(() => useMessageScroll({ current: list }, rows, jest.fn()));
   let contentHeight = 0;
