@@ -24,8 +24,8 @@ export class AppPage {
     return this.page.getByText(text).and(this.page.locator(':visible:not([aria-hidden=true] *)'));
   }
 
-  getLastMessage() {
-    return this.page.getByRole('article').last();
+  getReply() {
+    return this.getControl('article', /^(?!You said)/);
   }
 
   getStreamingReply() {

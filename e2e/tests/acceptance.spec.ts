@@ -55,7 +55,7 @@ test('4. a new chat knows what was said in an earlier one', async ({ app, user }
   await app.startChat();
   await app.sendMessage('What do you know about me?');
 
-  await expect(app.getLastMessage()).toContainText('hiking');
+  await expect(app.getReply()).toContainText('hiking');
 });
 
 test('5. a fact deleted in Profile is no longer mentioned', async ({ app, user }) => {
@@ -71,8 +71,8 @@ test('5. a fact deleted in Profile is no longer mentioned', async ({ app, user }
   await app.startChat();
   await app.sendMessage('What do you know about me?');
 
-  await expect(app.getLastMessage()).toContainText(/25–34.*demo reply/is);
-  await expect(app.getLastMessage()).not.toContainText('hiking');
+  await expect(app.getReply()).toContainText(/25–34.*demo reply/is);
+  await expect(app.getReply()).not.toContainText('hiking');
 });
 
 test('6. searching "nu" leads to a career with every section and its date', async ({
@@ -127,13 +127,13 @@ test('9. offline, the composer is disabled and past messages stay', async ({
   await user.sendInNewConversation('What do electricians earn?');
   await app.signIn(user);
   await app.pressButton(/^What do electricians earn\?/);
-  await expect(app.getLastMessage()).toContainText('$63,190');
+  await expect(app.getReply()).toContainText('$63,190');
 
   await context.setOffline(true);
 
   await expect(app.getText("You're offline")).toBeVisible();
   await expect(app.getControl('textbox', 'Message')).not.toBeEditable();
-  await expect(app.getLastMessage()).toContainText('$63,190');
+  await expect(app.getReply()).toContainText('$63,190');
 });
 
 test('10. a failed reply completes on Retry once the model is back', async ({
@@ -150,7 +150,7 @@ test('10. a failed reply completes on Retry once the model is back', async ({
   model.isFailing = false;
   await app.pressButton('Retry');
 
-  await expect(app.getLastMessage()).toContainText('$63,190');
+  await expect(app.getReply()).toContainText('$63,190');
   await expect(app.getButton('Retry')).toBeHidden();
 });
 

@@ -102,6 +102,6 @@ test('a nurse goes from asking how to advance to checking in on a plan', async (
 
   await test.step('checks in', async () => {
     await app.pressButton('Check in with Flo');
-    await expect(app.getLastMessage()).toContainText(/1 of \d/);
+    await expect(app.getReply()).toContainText(/1 of \d/);
   });
 });

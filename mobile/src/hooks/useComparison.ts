@@ -12,6 +12,8 @@ export interface Comparison {
   setCareerIds: (careerIds: string[]) => void;
   /** The profile of each id, else its cached summary. An id with neither is omitted. */
   careers: CareerSummary[];
+  /** Set when one specialist covers every career. */
+  sharedSpecialistId: string | undefined;
   /** The profile requests as one query, whose `data` is set once all have data. */
   profilesQuery: Pick<UseQueryResult, 'data' | 'error' | 'isFetching' | 'isPaused'> & {
     refetch: () => Promise<unknown>;
@@ -29,11 +31,13 @@ export function useComparison(): Comparison {
   const careers = careerIds.flatMap(
     (id, index) => queries[index]?.data ?? findCachedCareer(queryClient, id) ?? [],
   );
+  const specialistIds = [...new Set(queries.map(({ data }) => data?.counselorId))];
 
   return {
     careerIds,
     setCareerIds: (ids) => router.setParams({ ids: ids.join(',') }),
     careers,
+    sharedSpecialistId: specialistIds.length === 1 ? specialistIds[0] : undefined,
     profilesQuery: {
       data: queries.every(({ data }) => data) ? careers : undefined,
       error: queries.find(({ error }) => error)?.error ?? null,

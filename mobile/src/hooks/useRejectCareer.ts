@@ -1,8 +1,8 @@
 import ThumbsDown from 'lucide-react-native/icons/thumbs-down';
 import { useState } from 'react';
-import { showErrorToast, showToast } from '../components/ui/toast/toast';
 import type { CareerSummary } from '../generated/api';
 import { useCreateFact, useMemoryFacts, useUndoFacts } from '../queries/memory';
+import { showErrorToast, showToast } from '../services/toast';
 import { useSession } from '../stores/sessionContext';
 
 type CareerReference = Pick<CareerSummary, 'id' | 'title'>;

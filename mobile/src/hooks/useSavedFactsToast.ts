@@ -1,10 +1,10 @@
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useCallback } from 'react';
-import { showErrorToast, showToast } from '../components/ui/toast/toast';
 import { formatSavedFacts } from '../domain/replyLabels';
 import type { MemoryFact } from '../generated/api';
 import { invalidateMemory } from '../queries/invalidation';
 import { useUndoFacts } from '../queries/memory';
+import { showErrorToast, showToast } from '../services/toast';
 import { useSession } from '../stores/sessionContext';
 
 /** Returns the function that shows "Remembered: …" with Undo. It still works after unmounting. */

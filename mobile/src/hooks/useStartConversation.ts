@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
-import { showErrorToast } from '../components/ui/toast/toast';
 import { findActiveCounselor, GENERAL_COUNSELOR_ID } from '../domain/counselors';
 import type { MessageRequest } from '../domain/messageRequests';
 import { useCreateConversation } from '../queries/conversations';
 import { useCounselors } from '../queries/counselors';
 import { EMPTY_MESSAGE_PAGES } from '../queries/messages';
 import { queryKeys } from '../queries/queryKeys';
+import { showErrorToast } from '../services/toast';
 import { useSession } from '../stores/sessionContext';
 import { useSendMessage } from './useSendMessage';
 

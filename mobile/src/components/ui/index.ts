@@ -60,5 +60,4 @@ export { ListSkeleton, Skeleton, SkeletonBlock } from './states/Skeleton';
 
 export { TabBar } from './tabBar/TabBar';
 
-export { hideToast, showErrorToast, showToast } from './toast/toast';
-export { ToastHost } from './toast/ToastHost';
+export { ToastHost } from './ToastHost';

@@ -14,10 +14,10 @@ import {
   PageIntro,
   ScreenScrollView,
   SectionHeader,
-  showErrorToast,
   StackScreen,
   Text,
 } from '../../components/ui';
+import { showErrorToast } from '../../services/toast';
 
 const LICENSE_URL = 'https://creativecommons.org/licenses/by/4.0/';
 

@@ -10,8 +10,6 @@ import {
   FormScreen,
   FormTextField,
   PageIntro,
-  showErrorToast,
-  showToast,
   TextButton,
   useHardwareBack,
 } from '../../components/ui';
@@ -20,6 +18,7 @@ import { limits } from '../../generated/limits';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAuth } from '../../queries/auth';
+import { showErrorToast, showToast } from '../../services/toast';
 
 const CODE_LENGTH = limits.ConfirmPasswordResetRequest.code.maxLength;
 

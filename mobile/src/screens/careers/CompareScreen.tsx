@@ -18,7 +18,7 @@ import { StartConversationButton } from './StartConversationButton';
 
 export function CompareScreen(): ReactElement {
   const isOnline = useIsOnline();
-  const { careerIds, setCareerIds, careers, profilesQuery } = useComparison();
+  const { careerIds, setCareerIds, careers, sharedSpecialistId, profilesQuery } = useComparison();
   const { openSheet, getSheetProps } = useSheets<'add' | 'menu' | 'replace'>();
   const [menuCareer, setMenuCareer] = useState<CareerSummary>();
   const needsCareers = careerIds.length < MIN_COMPARED_CAREER_COUNT;
@@ -40,13 +40,10 @@ export function CompareScreen(): ReactElement {
     if (needsCareers)
       return <Button label="Search for a career" onPress={() => openSheet('add')} />;
     if (careers.length < MIN_COMPARED_CAREER_COUNT) return null;
-    const [specialistId, ...otherSpecialistIds] = new Set(
-      careers.map((career) => career.counselorId),
-    );
     return (
       <StartConversationButton
         label="Talk it through"
-        counselorId={otherSpecialistIds.length === 0 ? specialistId : undefined}
+        counselorId={sharedSpecialistId}
         message={buildComparisonRequest(careers)}
       />
     );

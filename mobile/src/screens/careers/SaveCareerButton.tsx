@@ -4,8 +4,8 @@ import { IconButton, playHaptic } from '../../components/ui';
 import type { CareerSummary } from '../../generated/api';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useIsCareerSaved, useSetCareerSaved } from '../../queries/savedCareers';
+import { showErrorToast } from '../../services/toast';
 import type { ColorName } from '../../theme/colors';
-import { useErrorToast } from '../shared/useErrorToast';
 
 interface SaveCareerButtonProps {
   career: CareerSummary;
@@ -16,7 +16,6 @@ interface SaveCareerButtonProps {
 
 export function SaveCareerButton({ career, variant, color }: SaveCareerButtonProps): ReactElement {
   const isOnline = useIsOnline();
-  const showErrorToast = useErrorToast();
   const isSaved = useIsCareerSaved(career.id);
   const setCareerSaved = useSetCareerSaved();
   const action = isSaved ? 'Remove from saved' : 'Save';

@@ -1,9 +1,10 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { ConfirmSheet, showToast, TextEditSheet } from '../../components/ui';
+import { ConfirmSheet, TextEditSheet } from '../../components/ui';
 import type { Conversation } from '../../generated/api';
 import { limits } from '../../generated/limits';
 import { useDeleteConversation, useUpdateConversation } from '../../queries/conversations';
+import { showToast } from '../../services/toast';
 import type { ConversationActions } from './useConversationActions';
 
 interface ConversationSheetsProps extends Pick<ConversationActions, 'getSheetProps'> {

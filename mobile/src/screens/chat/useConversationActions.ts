@@ -1,11 +1,11 @@
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ConversationActionName } from '../../components/chat/conversationActions';
-import { showToast, type SheetControlProps } from '../../components/ui';
+import { type SheetControlProps } from '../../components/ui';
 import type { Conversation } from '../../generated/api';
 import { useSheets } from '../../hooks/useSheets';
 import { useUpdateConversation } from '../../queries/conversations';
-import { useErrorToast } from '../shared/useErrorToast';
+import { showErrorToast, showToast } from '../../services/toast';
 
 /** Keyed by the status before the change. */
 const STATUS_CHANGES = {
@@ -21,7 +21,6 @@ export interface ConversationActions {
 
 /** Archiving applies at once and offers Undo. Rename and delete open a sheet. */
 export function useConversationActions(): ConversationActions {
-  const showErrorToast = useErrorToast();
   const { mutateAsync: updateConversation } = useUpdateConversation();
   const { openSheet, getSheetProps } = useSheets<'rename' | 'delete'>();
 

@@ -2,8 +2,9 @@ import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 import { LinkSheet } from '../../components/conversation/LinkSheet';
 import { ReportSheet } from '../../components/conversation/ReportSheet';
-import { ActionSheet, ConfirmSheet, showToast } from '../../components/ui';
+import { ActionSheet, ConfirmSheet } from '../../components/ui';
 import { useDeleteMessage, useReportMessage } from '../../queries/messages';
+import { showToast } from '../../services/toast';
 import { useConversationContext } from './conversationContext';
 
 const DELETE_TEXTS = {

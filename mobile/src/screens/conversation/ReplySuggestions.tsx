@@ -3,7 +3,7 @@ import Columns2 from 'lucide-react-native/icons/columns-2';
 import type { ReactElement } from 'react';
 import { FitCard } from '../../components/conversation/FitCard';
 import { SuggestionCard } from '../../components/conversation/SuggestionCard';
-import { Button, showErrorToast } from '../../components/ui';
+import { Button } from '../../components/ui';
 import { buildPlanRequest } from '../../domain/messageRequests';
 import { buildReplyComparison } from '../../domain/replyComparison';
 import type { CareerSuggestion, Message } from '../../generated/api';
@@ -11,6 +11,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRejectCareer } from '../../hooks/useRejectCareer';
 import { useAccount } from '../../queries/account';
 import { useSavedCareers, useSetCareerSaved } from '../../queries/savedCareers';
+import { showErrorToast } from '../../services/toast';
 import { useConversationContext } from './conversationContext';
 
 function openSuggestion({ careerId, title }: CareerSuggestion): void {

@@ -3,16 +3,12 @@ import Copy from 'lucide-react-native/icons/copy';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import {
-  showErrorToast,
-  showToast,
-  type SheetAction,
-  type SheetControlProps,
-} from '../../components/ui';
+import { type SheetAction, type SheetControlProps } from '../../components/ui';
 import type { Link } from '../../domain/markdown';
 import type { Message } from '../../generated/api';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSheets } from '../../hooks/useSheets';
+import { showErrorToast, showToast } from '../../services/toast';
 
 type SheetName = 'actions' | 'delete' | 'report' | 'link';
 

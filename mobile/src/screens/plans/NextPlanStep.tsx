@@ -3,11 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { NextStepCard } from '../../components/plans/NextStepCard';
-import { hideToast, showToast } from '../../components/ui';
 import { findNextStep, isLastOpenStep } from '../../domain/plans';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePlans, useSetPlanStepDone } from '../../queries/plans';
-import { useErrorToast } from '../shared/useErrorToast';
+import { hideToast, showErrorToast, showToast } from '../../services/toast';
 
 /** A completed step stays this long, so its tick is seen and a double tap cannot tick the next. */
 const COMPLETED_STEP_DURATION_MS = 900;
@@ -15,7 +14,6 @@ const COMPLETED_STEP_DURATION_MS = 900;
 /** The card atop the Chat tab. It renders nothing when no plan has an open step. */
 export function NextPlanStep(): ReactElement | null {
   const isOnline = useIsOnline();
-  const showErrorToast = useErrorToast();
   const plans = usePlans().data ?? [];
   const { mutateAsync: setStepDone } = useSetPlanStepDone();
   const [completedStepId, setCompletedStepId] = useState<string>();

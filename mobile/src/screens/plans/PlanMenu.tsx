@@ -6,7 +6,6 @@ import { Share } from 'react-native';
 import {
   ActionSheet,
   ConfirmSheet,
-  showErrorToast,
   TextEditSheet,
   type SheetControlProps,
 } from '../../components/ui';
@@ -16,6 +15,7 @@ import { limits } from '../../generated/limits';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSheets } from '../../hooks/useSheets';
 import { useRenamePlan } from '../../queries/plans';
+import { showErrorToast } from '../../services/toast';
 
 interface PlanMenuProps extends SheetControlProps {
   plan: Plan;

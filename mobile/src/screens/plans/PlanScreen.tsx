@@ -8,13 +8,13 @@ import {
   IconButton,
   QueryStatus,
   ScreenScrollView,
-  showToast,
   StackScreen,
   useGoBack,
 } from '../../components/ui';
 import type { Plan } from '../../generated/api';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useDeletePlan, usePlan } from '../../queries/plans';
+import { showToast } from '../../services/toast';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
 import { CheckInButton } from './CheckInButton';
 import { PlanMenu } from './PlanMenu';

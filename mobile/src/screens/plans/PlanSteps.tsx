@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState, type ReactElement } from 'react';
 import { PlanChecklist } from '../../components/plans/PlanChecklist';
 import { StepSheet } from '../../components/plans/StepSheet';
-import { ConfirmSheet, showToast } from '../../components/ui';
+import { ConfirmSheet } from '../../components/ui';
 import { getErrorCodeMessage } from '../../domain/errorMessages';
 import type { Plan, PlanStep } from '../../generated/api';
 import { limits } from '../../generated/limits';
@@ -14,12 +14,11 @@ import {
   useSetPlanStepDone,
   useUpdatePlanStep,
 } from '../../queries/plans';
-import { useErrorToast } from '../shared/useErrorToast';
+import { showErrorToast, showToast } from '../../services/toast';
 
 /** A plan's checklist, with the sheets that add, edit and delete a step. */
 export function PlanSteps({ plan: { id: planId, steps } }: { plan: Plan }): ReactElement {
   const isOnline = useIsOnline();
-  const showErrorToast = useErrorToast();
   const setStepDone = useSetPlanStepDone();
   const addStep = useAddPlanStep();
   const updateStep = useUpdatePlanStep();

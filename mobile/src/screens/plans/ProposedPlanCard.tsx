@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { PlanDraftCard } from '../../components/plans/PlanDraftCard';
-import { Button, showToast } from '../../components/ui';
+import { Button } from '../../components/ui';
 import { getErrorMessage } from '../../domain/errorMessages';
 import { hasErrorCode } from '../../domain/errors';
 import type { PlanDraft } from '../../generated/api';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useCreatePlan, usePlans } from '../../queries/plans';
-import { useErrorToast } from '../shared/useErrorToast';
+import { showErrorToast, showToast } from '../../services/toast';
 
 interface ProposedPlanCardProps {
   plan: PlanDraft;
@@ -30,7 +30,6 @@ export function ProposedPlanCard({
   counselorId,
 }: ProposedPlanCardProps): ReactElement {
   const isOnline = useIsOnline();
-  const showErrorToast = useErrorToast();
   const savedPlan = usePlans().data?.find(({ sourceMessageId }) => sourceMessageId === messageId);
   const createPlan = useCreatePlan();
   // A virtualized list recycles this component, so the mutation may belong to another message.

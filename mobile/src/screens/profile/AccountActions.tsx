@@ -5,12 +5,13 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { ReactElement } from 'react';
 import { DeleteAccountSheet } from '../../components/profile/DeleteAccountSheet';
 import { DeletionSummary } from '../../components/profile/DeletionSummary';
-import { ConfirmSheet, ListGroup, ListRow, showToast } from '../../components/ui';
+import { ConfirmSheet, ListGroup, ListRow } from '../../components/ui';
 import { useSheets } from '../../hooks/useSheets';
 import { useDeleteAccount } from '../../queries/account';
 import { useAuth } from '../../queries/auth';
 import { useDeleteAllConversations } from '../../queries/conversations';
 import { useClearMemory } from '../../queries/memory';
+import { showToast } from '../../services/toast';
 
 type SheetName = 'clearMemory' | 'deleteConversations' | 'signOut' | 'deleteAccount';
 

@@ -16,7 +16,6 @@ import {
   ListRow,
   QueryStatus,
   ScreenScrollView,
-  showToast,
   StackScreen,
   useGoBack,
 } from '../../components/ui';
@@ -25,6 +24,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSheets } from '../../hooks/useSheets';
 import { useAccount, useUpdateAccount } from '../../queries/account';
+import { showToast } from '../../services/toast';
 import { useBackOverride } from '../shared/useBackOverride';
 
 const TITLE = 'Account';

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 import { CurrentPasswordField, NewPasswordField } from '../../components/auth/CredentialFields';
-import { Button, ErrorText, FormScreen, showToast, Text, useGoBack } from '../../components/ui';
+import { Button, ErrorText, FormScreen, Text, useGoBack } from '../../components/ui';
 import type { ChangePasswordRequest } from '../../generated/api';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useChangePassword } from '../../queries/account';
+import { showToast } from '../../services/toast';
 
 export function ChangePasswordScreen(): ReactElement {
   const isOffline = !useIsOnline();

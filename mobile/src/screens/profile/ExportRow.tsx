@@ -2,11 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ShareIcon from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, Share } from 'react-native';
-import { ListGroup, ListRow, Sheet, SheetContent, showToast } from '../../components/ui';
+import { ListGroup, ListRow, Sheet, SheetContent } from '../../components/ui';
 import { formatAccountExport, splitExportText } from '../../domain/accountExport';
 import { getErrorMessage } from '../../domain/errorMessages';
 import { useExportAccount } from '../../queries/account';
 import { useCounselors } from '../../queries/counselors';
+import { showToast } from '../../services/toast';
 import { useSession } from '../../stores/sessionContext';
 import { useThemeColors } from '../../theme/useThemeColors';
 

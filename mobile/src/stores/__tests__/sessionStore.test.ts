@@ -5,11 +5,11 @@ import { createDeferred } from '../../../test/createDeferred';
 import { readStorage } from '../../../test/device';
 import { buildAccount, buildFact, buildPage } from '../../../test/fixtures';
 import { renderAppHook, TEST_PASSWORD } from '../../../test/renderApp';
-import { showToast } from '../../components/ui';
 import { useDeleteAccount } from '../../queries/account';
 import { useAuth } from '../../queries/auth';
 import { useClearMemory, useMemoryFacts } from '../../queries/memory';
 import { queryKeys } from '../../queries/queryKeys';
+import { showToast } from '../../services/toast';
 import { useSession } from '../sessionContext';
 
 const fact = buildFact({ text: 'loves hiking' });

@@ -1,9 +1,9 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { showToast } from '../../../components/ui';
 import type { CreateFactRequest, MemoryFact } from '../../../generated/api';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useCreateFact, useUpdateFact } from '../../../queries/memory';
+import { showToast } from '../../../services/toast';
 
 export interface FactFormProps {
   /** Undefined for a new fact. */

@@ -1,18 +1,11 @@
-import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Toast from 'react-native-toast-message';
-import { getErrorMessage } from '../../../domain/errorMessages';
+import { getErrorMessage } from '../domain/errorMessages';
+import { NetworkError } from '../domain/errors';
+import type { ToastOptions } from '../domain/toastOptions';
 
 const DURATION_MS = 4_000;
 const DURATION_WITH_ACTION_MS = 8_000;
-
-export interface ToastOptions {
-  message: string;
-  icon?: LucideIcon;
-  action?: { label: string; onPress: () => void };
-  /** For a toast that can appear while a screen reader is reading something else. */
-  isAnnouncementQueued?: boolean;
-}
 
 /** Replaces the toast that is showing, if any. */
 export function showToast(options: ToastOptions): void {
@@ -23,7 +16,9 @@ export function showToast(options: ToastOptions): void {
   });
 }
 
+/** Shows nothing for a request that sign-out aborted. */
 export function showErrorToast(error: unknown): void {
+  if (error instanceof NetworkError && error.reason === 'aborted') return;
   showToast({ message: getErrorMessage(error), icon: CircleAlert });
 }
 

@@ -3,13 +3,13 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
-import { shadows, sizes } from '../../../theme/layout';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
-import { TextButton } from '../TextButton';
-import { useAnnouncement } from '../useAnnouncement';
-import { useIsCompact } from '../useIsCompact';
-import { hideToast, type ToastOptions } from './toast';
+import type { ToastOptions } from '../../domain/toastOptions';
+import { shadows, sizes } from '../../theme/layout';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+import { useAnnouncement } from './useAnnouncement';
+import { useIsCompact } from './useIsCompact';
 
 function ToastCapsule({ message, icon, action, isAnnouncementQueued }: ToastOptions): ReactElement {
   const maxLineCount = useIsCompact() ? 4 : 2;
@@ -35,7 +35,7 @@ function ToastCapsule({ message, icon, action, isAnnouncementQueued }: ToastOpti
           label={action.label}
           color="accent"
           onPress={() => {
-            hideToast();
+            Toast.hide();
             action.onPress();
           }}
         />

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { pressButton, runAction } from '../../../../../test/actions';
-import { advanceTime } from '../../../../../test/device';
-import { renderApp } from '../../../../../test/renderApp';
+import { pressButton, runAction } from '../../../test/actions';
+import { advanceTime } from '../../../test/device';
+import { renderApp } from '../../../test/renderApp';
 import { showToast } from '../toast';
 
 async function renderToast(action) {
