@@ -41,7 +41,11 @@ export function validateExtractedFact(
   if (!fact || !text) return null;
 
   const excerpt = normalizeForComparison(fact.sourceExcerpt);
-  if (!excerpt || !normalizeForComparison(messageText).includes(excerpt)) return null;
+  // Most excerpts are verbatim, which spares normalizing a long message once for each fact.
+  const isInMessage =
+    messageText.includes(fact.sourceExcerpt) ||
+    normalizeForComparison(messageText).includes(excerpt);
+  if (!excerpt || !isInMessage) return null;
 
   const { category, isDislike, attribute, replacesFactId } = fact;
   // A dislike is never typed: "would never move to Texas" must not set the region.

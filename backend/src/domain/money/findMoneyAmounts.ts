@@ -1,3 +1,4 @@
+import { findMatches } from '../text/findMatches.ts';
 import type { Period } from './constants.ts';
 import {
   AMOUNT_PATTERN,
@@ -35,8 +36,7 @@ const CONTEXT_LENGTH = 30;
  */
 export function findMoneyAmounts(text: string): MoneyAmount[] {
   const amounts: MoneyAmount[] = [];
-  // Not matchAll, which copies the pattern on each of the many calls that a streamed reply makes.
-  for (let match = AMOUNT_PATTERN.exec(text); match; match = AMOUNT_PATTERN.exec(text)) {
+  for (const match of findMatches(text, AMOUNT_PATTERN)) {
     if (RETIREMENT_PLAN_PATTERN.test(match[0])) continue;
     const amount = parseAmount(text, match);
     const previousAmount = amounts.at(-1);

@@ -1,4 +1,5 @@
 import { anyOf } from '../text/anyOf.ts';
+import { findMatches } from '../text/findMatches.ts';
 import { hasOtherSubject, isAboutWriter, isNegated } from './crisis/clauseContext.ts';
 import { DEATH_WISH_PHRASES } from './crisis/deathWishPhrases.ts';
 import { normalizeMessage } from './crisis/normalizeMessage.ts';
@@ -42,7 +43,7 @@ function compilePhrases(kind: keyof CrisisPhrases): RegExp {
 
 /** Each match is judged within its own sentence, so a look-alike cannot hide another match. */
 function matchesRule(text: string, { pattern, isFirstPerson }: CrisisRule): boolean {
-  return [...text.matchAll(pattern)].some(({ 0: phrase, index: start }) => {
+  return findMatches(text, pattern).some(({ 0: phrase, index: start }) => {
     const end = start + phrase.length;
     const precedingText =
       text

@@ -1,4 +1,5 @@
 import { anyOf } from '../text/anyOf.ts';
+import { findMatches } from '../text/findMatches.ts';
 
 export interface Clause {
   /** The clause without its subject "I", contractions and filler words: "am good with numbers". */
@@ -74,7 +75,7 @@ export function splitClauses(text: string): Clause[] {
   let start = 0;
   let connector: Clause['connector'] = 'sentence';
 
-  for (const match of plainText.matchAll(CONNECTOR_PATTERN)) {
+  for (const match of findMatches(plainText, CONNECTOR_PATTERN)) {
     const words = REWRITES.reduce(
       (result, [pattern, replacement]) => result.replace(pattern, replacement),
       plainText.slice(start, match.index),

@@ -1,5 +1,8 @@
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
+/** Text in which every UTF-16 unit is a visible character of its own. */
+const SIMPLE_TEXT_PATTERN = /^[ -~‘’“”–—]*$/;
+
 export function collapseWhitespace(text: string): string {
   // Unlike /\s+/, this skips single spaces, so most text is returned without a copy.
   return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
@@ -13,6 +16,7 @@ export function normalizeForComparison(text: string): string {
 /** Cuts `text` to at most `maxLength` code points without splitting a visible character. */
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
+  if (SIMPLE_TEXT_PATTERN.test(text.slice(0, maxLength + 1))) return text.slice(0, maxLength);
   const cutIndex = [...text].slice(0, maxLength).join('').length;
   const splitGrapheme = graphemeSegmenter.segment(text).containing(cutIndex);
   // A single grapheme longer than maxLength starts at 0 and has to be split.
