@@ -45,7 +45,7 @@ export function CounselorsScreen(): ReactElement {
               <Text color="secondary" className="pb-4">
                 {SUBTITLE}
               </Text>
-            )}{' '}
+            )}
             <QueryStatus
               query={counselorsQuery}
               subject="the counselors"
