@@ -15,7 +15,7 @@ test('opens the Chat tab after signing in', async () => {
 
   await submitCredentials(account.email, TEST_PASSWORD);
 
-  expect(await screen.findByRole('tab', { name: 'Chat' })).toBeSelected();
+  expect(await screen.findByLabelText('Chat')).toBeSelected();
 });
 
 test('keeps the typed email when the password is wrong', async () => {
