@@ -1,7 +1,9 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { TEST_PASSWORD } from '../../backend/test/ApiClient.ts';
+import type { TestUser } from './users.ts';
+import { waitUntilStable } from './waitUntilStable.ts';
 
-type Name = string | RegExp;
+export type Name = string | RegExp;
 
 /** Finds controls by role and name, and performs the steps that many tests share. */
 export class AppPage {
@@ -42,6 +44,41 @@ export class AppPage {
     return this.getButton(name).first().click();
   }
 
+  async pressButtons(...names: Name[]) {
+    for (const name of names) await this.pressButton(name);
+  }
+
+  /** Long-presses `target` until its sheet opens. */
+  async openContextMenu(target: Locator) {
+    await target.hover({ position: { x: 24, y: 12 } });
+    await this.page.mouse.down();
+    await expect(this.page.getByRole('dialog')).toBeVisible();
+    await this.page.mouse.up();
+  }
+
+  /** Discards any unsaved changes. */
+  async closeSheets() {
+    while (await this.page.getByRole('dialog').isVisible()) {
+      if (await this.getText('Discard your changes?').isVisible())
+        await this.pressButton('Discard');
+      else await this.pressBackdrop();
+      await waitUntilStable(this.page);
+    }
+  }
+
+  pressBackdrop() {
+    return this.getButton('Close').click({ position: { x: 8, y: 8 } });
+  }
+
+  async goOffline() {
+    await this.page.context().setOffline(true);
+    await expect(this.getText("You're offline")).toBeVisible();
+  }
+
+  searchCareers(query: string) {
+    return this.getControl('searchbox', 'Search careers').fill(query);
+  }
+
   fillField(name: string, text: string) {
     return this.getControl('textbox', name).fill(text);
   }
@@ -60,6 +97,14 @@ export class AppPage {
     await this.page.goto('/');
     await this.submitSignIn(email, password);
     await expect(this.getButton('New chat')).toBeVisible();
+  }
+
+  /** Makes the app start signed in, with an empty cache. */
+  async storeSession({ id, token }: TestUser) {
+    await this.page.addInitScript((items) => Object.assign(localStorage, items), {
+      previewSessionToken: token,
+      'user:currentId': id,
+    });
   }
 
   async signUp(email: string) {
@@ -84,7 +129,7 @@ export class AppPage {
 
   async openCareer(query: string, title: string) {
     await this.openTab('Careers');
-    await this.getControl('searchbox', 'Search careers').fill(query);
+    await this.searchCareers(query);
     await expect(this.getText('Best matches')).toBeVisible();
     await this.pressButton(new RegExp(`^${title}`));
     await expect(this.getHeading(title)).toBeVisible();

@@ -4,6 +4,7 @@ import { startTestServer, type TestServer } from '../../backend/test/startTestSe
 import { ControllableModelClient } from './ControllableModelClient.ts';
 import { AppPage } from './AppPage.ts';
 import { startPreviewServer, type PreviewServer } from './previewServer.ts';
+import { createEmptyUser, type TestUser } from './users.ts';
 
 interface WorkerFixtures {
   model: ControllableModelClient;
@@ -14,7 +15,7 @@ interface WorkerFixtures {
 interface TestFixtures {
   app: AppPage;
   /** A new account that has skipped onboarding, with an API client for arranging its data. */
-  user: Awaited<ReturnType<TestServer['createUser']>>;
+  user: TestUser;
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
@@ -37,11 +38,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   ],
   baseURL: ({ preview }, use) => use(preview.url),
 
-  user: async ({ server }, use) => {
-    const user = await server.createUser();
-    await user.post('/onboarding', {});
-    await use(user);
-  },
+  user: async ({ server }, use) => use(await createEmptyUser(server)),
 
   // Every test also fails on an uncaught error, or on a request to any host but the app's own.
   app: async ({ page, preview, model }, use) => {

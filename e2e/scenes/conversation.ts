@@ -1,0 +1,132 @@
+import { exhaustDailyLimit } from '../support/exhaustDailyLimit.ts';
+import {
+  createUncachedScenes,
+  OFFLINE_SCENE,
+  pressButtons,
+  type SceneContext,
+  type SceneSequence,
+} from './scene.ts';
+import { createLongText, UNKNOWN_UUID } from './sceneData.ts';
+
+async function startConversation({ app, page }: SceneContext) {
+  await page.goto('/');
+  await app.startChat();
+}
+
+export const CONVERSATION_SEQUENCES: SceneSequence[] = [
+  {
+    name: 'conversation',
+    scenes: [
+      { name: 'empty', open: startConversation, expectedText: 'Try asking' },
+      {
+        name: 'career-picker-empty',
+        open: pressButtons('How well do I fit…'),
+        expectedText: 'Which career?',
+      },
+      {
+        name: 'salary-reply',
+        open: ({ app }) => app.sendMessage('What do electricians earn?'),
+        expectedText: /^Electrician · BLS/,
+      },
+      { name: 'menu', open: pressButtons('Chat options'), expectedText: 'Archive' },
+      { name: 'rename', open: pressButtons('Chat options', 'Rename'), expectedText: 'Rename chat' },
+      { name: 'delete', open: pressButtons('Chat options', 'Delete'), expectedText: 'Delete chat' },
+      {
+        name: 'help-line',
+        open: pressButtons('Chat options', 'Get help now'),
+        expectedText: 'Call 988',
+      },
+      {
+        name: 'message-menu',
+        open: ({ app }) => app.openContextMenu(app.getReply()),
+        expectedText: 'Copy',
+      },
+      {
+        name: 'report-reply',
+        async open({ app }) {
+          await app.openContextMenu(app.getReply());
+          await app.pressButton('Report');
+        },
+        expectedText: 'Report this reply',
+      },
+      {
+        name: 'delete-reply',
+        async open({ app }) {
+          await app.openContextMenu(app.getReply());
+          await app.pressButton('Delete');
+        },
+        expectedText: 'Delete this reply?',
+      },
+      {
+        name: 'failed-reply',
+        async open({ app, model }) {
+          model.isFailing = true;
+          await app.sendMessage('How do I find an apprenticeship?');
+        },
+        expectedText: /couldn’t reply$/,
+      },
+      OFFLINE_SCENE,
+    ],
+  },
+  {
+    name: 'conversation-pending',
+    scenes: [
+      {
+        name: 'typing',
+        async open(context) {
+          await startConversation(context);
+          await context.app.getText('Try asking').waitFor();
+          await context.api.stallRequests('/conversations/');
+          await context.app.sendMessage('What do electricians earn?');
+        },
+        isLoading: true,
+      },
+      {
+        name: 'not-sent',
+        open: ({ api }) => api.failRequests('/conversations/'),
+        expectedText: 'Message not sent',
+      },
+      {
+        name: 'streaming',
+        async open({ api, app, model }) {
+          await api.restoreResponses();
+          model.stallReplies();
+          await app.pressButton('Retry');
+          await app.getStreamingReply().waitFor();
+        },
+      },
+    ],
+  },
+  {
+    name: 'conversation-limits',
+    scenes: [
+      {
+        name: 'draft-too-long',
+        async open(context) {
+          await startConversation(context);
+          await context.app.fillField('Message', createLongText(2_143));
+        },
+        expectedText: 'Too long to send',
+      },
+      {
+        name: 'longest-message',
+        open: ({ app }) => app.sendMessage(createLongText(2_000)),
+        expectedText: /demo reply/i,
+      },
+      { name: 'longest-title', open: pressButtons('Chat options'), expectedText: 'Archive' },
+      {
+        name: 'daily-limit',
+        async open({ app, page, user }) {
+          await exhaustDailyLimit(user);
+          await page.reload();
+          await app.sendMessage('One more question');
+        },
+        expectedText: /^Daily limit reached/,
+      },
+    ],
+  },
+  {
+    name: 'conversation-uncached',
+    scenes: createUncachedScenes(`/conversation/${UNKNOWN_UUID}`, ['/conversations']),
+  },
+];
