@@ -21,17 +21,24 @@ export function createMemoryTokenStore(): TokenStore {
 export function createNetwork(isInitiallyOnline: boolean) {
   let isOnline = isInitiallyOnline;
   const listeners = new Set<(state: object) => void>();
-  const getState = () => ({ isConnected: isOnline, isInternetReachable: isOnline });
+
+  function reportState() {
+    if (isOnline) jest.mocked(NetInfo.configure).mock.lastCall[0].reachabilityTest({ ok: true });
+    listeners.forEach((listener) =>
+      listener({ isConnected: isOnline, isInternetReachable: isOnline }),
+    );
+  }
+
   jest.mocked(NetInfo.addEventListener).mockImplementation((listener) => {
     listeners.add(listener);
-    listener(getState());
+    reportState();
     return () => listeners.delete(listener);
   });
   return {
     isOnline: () => isOnline,
     async setOnline(value: boolean) {
       isOnline = value;
-      await act(async () => listeners.forEach((listener) => listener(getState())));
+      await act(async () => reportState());
       await flushUpdates();
     },
   };

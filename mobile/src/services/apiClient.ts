@@ -30,8 +30,12 @@ async function readApiError(response: Response): Promise<ApiError> {
   );
 }
 
+/** Rejects unless the body is empty or complete JSON. */
 async function bufferResponse(response: Response): Promise<Response> {
-  return new Response((await response.text()) || null, { status: response.status });
+  const body = await response.text();
+  // On Android, `text()` resolves with a truncated body after a dropped connection or a timeout.
+  if (body) JSON.parse(body);
+  return new Response(body || null, { status: response.status });
 }
 
 /** The timeout runs until `readResponse` resolves. */
