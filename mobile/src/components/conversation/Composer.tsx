@@ -1,5 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { limits } from '../../generated/limits';
 import { shadows } from '../../theme/layout';
@@ -49,6 +49,14 @@ export function Composer({
   const { lineHeight } = typeScale.body;
   const trimmedText = text.trim();
   const isSendEnabled = canSend && trimmedText !== '' && trimmedText.length <= MAX_LENGTH;
+  // Each send remounts the input. When only `value` is cleared, iOS keeps the height of the sent
+  // text, and a pending autocorrection restores that text as the keyboard closes.
+  const [sendCount, setSendCount] = useState(0);
+
+  function handleSend(): void {
+    onSend(trimmedText);
+    setSendCount(sendCount + 1);
+  }
 
   return (
     <View className="gap-1">
@@ -61,6 +69,7 @@ export function Composer({
         style={shadows.control}
       >
         <Input
+          key={sendCount}
           ref={inputRef}
           aria-label="Message"
           aria-disabled={isDisabled}
@@ -76,7 +85,7 @@ export function Composer({
         <Touchable
           aria-label="Send"
           disabled={!isSendEnabled}
-          onPress={() => onSend(trimmedText)}
+          onPress={handleSend}
           className="size-touch items-center justify-center"
         >
           <View

@@ -90,7 +90,9 @@ export function useMessageScroll(
       onContentSizeChange(_, contentHeight) {
         metricsRef.current.contentHeight = contentHeight;
         // An animation for each streamed line would compete with the user's own scrolling.
-        followContent(isAnimated && modeRef.current === 'turn' && !isReplyPending);
+        const animated = isAnimated && modeRef.current === 'turn' && !isReplyPending;
+        // Android runs a scroll command before pending layout, and would clamp it to the old height.
+        requestAnimationFrame(() => followContent(animated));
       },
       onLayout({ nativeEvent: { layout } }) {
         const { offset, viewportHeight } = metricsRef.current;

@@ -19,6 +19,7 @@ function renderScroll({ lastRowType = 'pendingReply', questionHeight = 70 } = {}
   function setContentHeight(height: number) {
     contentHeight = height;
     act(() => result.current.scrollProps.onContentSizeChange(390, height));
+    act(() => jest.runOnlyPendingTimers());
   }
   function setViewportHeight(height: number) {
     act(() => result.current.scrollProps.onLayout({ nativeEvent: { layout: { height } } }));
@@ -40,6 +41,10 @@ function renderScroll({ lastRowType = 'pendingReply', questionHeight = 70 } = {}
   return { result, setContentHeight, setViewportHeight, setOffset, getRequestedOffsets };
 }
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 test('follows a growing reply until its question reaches the top', () => {
   const { setContentHeight, getRequestedOffsets } = renderScroll();
 
@@ -47,6 +52,16 @@ test('follows a growing reply until its question reaches the top', () => {
   setContentHeight(3_500);
 
   expect(getRequestedOffsets()).toEqual([1_700, QUESTION_TOP]);
+});
+
+test('scrolls to new content only in the next frame', () => {
+  const { result, getRequestedOffsets } = renderScroll();
+
+  act(() => result.current.scrollProps.onContentSizeChange(390, 2_300));
+  expect(getRequestedOffsets()).toEqual([]);
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(getRequestedOffsets()).toEqual([1_700]);
 });
 
 test('scrolls past most of a long question to show its reply', () => {
