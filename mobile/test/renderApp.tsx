@@ -5,6 +5,7 @@ import type { FakeRoutes } from '../dev/fakeApi/routes';
 import type { Account } from '../src/generated/api';
 import { AppProvider } from '../src/screens/navigation/AppProvider';
 import { setCurrentUserId } from '../src/services/userStorage';
+import { assertNoRawText } from './assertNoRawText';
 import { createBackButton, createMemoryTokenStore, createNetwork, flushUpdates } from './device';
 import { buildAccount, buildCounselor, buildPage, buildRecommendationList } from './fixtures';
 
@@ -71,6 +72,7 @@ export async function renderApp({
     // The first step restores the session; the second completes the first screen's requests.
     await flushUpdates();
     await flushUpdates();
+    assertNoRawText(result.toJSON());
     return result;
   }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { maxFontScale, type FontWeight, type TextVariant } from '../../theme/typography';
@@ -21,6 +21,7 @@ const WEIGHT_CLASSES: Record<FontWeight, string> = {
 };
 
 interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;

@@ -44,7 +44,7 @@ test('shows cached data before any request returns', async () => {
 
   await restartApp();
 
-  expect(screen.getByRole('tab', { name: 'Chat' })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Chat')).toBeOnTheScreen();
   expect(result.current.facts).toEqual([fact]);
 });
 

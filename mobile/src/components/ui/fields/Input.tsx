@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { maxFontScale, typeScale } from '../../../theme/typography';
 import { useThemeColors } from '../../../theme/useThemeColors';
 import { joinClasses } from '../joinClasses';
-import { IsSheetOpeningContext } from '../sheets/SheetModal';
+import { HasSheetOpenedContext } from '../sheets/SheetModal';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput | null>;
@@ -25,14 +25,16 @@ export function Input({
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current, []);
 
   // Focusing while a sheet is still off screen would scroll it out of position.
-  const isSheetOpening = use(IsSheetOpeningContext);
+  const hasSheetOpened = use(HasSheetOpenedContext);
   useEffect(() => {
-    if (autoFocus && !isSheetOpening) inputRef.current?.focus();
-  }, [autoFocus, isSheetOpening]);
+    if (autoFocus && hasSheetOpened) inputRef.current?.focus();
+  }, [autoFocus, hasSheetOpened]);
 
   return (
     <TextInput
       ref={inputRef}
+      // Unlike `focus()`, this waits until a pushed screen is attached to the window.
+      autoFocus={autoFocus && !sheet}
       placeholderTextColor={colors.secondary}
       cursorColor={colors.primary}
       maxFontSizeMultiplier={maxFontScale.body}

@@ -1,11 +1,13 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../Button';
 import { Footer } from '../layout/Footer';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
 import { DiscardGuardContext, type DiscardGuard } from './discardGuard';
+import { SheetTitle } from './SheetTitle';
 
 const DISCARD_QUESTION = 'Discard your changes?';
 
@@ -48,6 +50,7 @@ export function SheetContent({
   children,
 }: SheetContentProps): ReactElement {
   const [footerHeight, setFooterHeight] = useState(0);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const guard = use(DiscardGuardContext);
   const setHasUnsavedChanges = guard?.setHasUnsavedChanges;
   useEffect(
@@ -57,12 +60,14 @@ export function SheetContent({
 
   return (
     <View role="dialog" aria-label={title} className="flex-1">
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        // The system scrolls a focused field into this frame, so it must end above the footer.
+        style={{ marginBottom: isKeyboardVisible ? footerHeight : 0 }}
+      >
         <View className="px-gutter pb-3 pt-1.5">
           <View className="gap-1 pb-3.5">
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
+            <SheetTitle title={title} />
             {description ? <Text color="secondary">{description}</Text> : null}
           </View>
           {children}

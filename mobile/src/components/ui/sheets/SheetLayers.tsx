@@ -57,6 +57,8 @@ export function SheetPanel({
   return (
     <View
       aria-hidden={!isTopSheet}
+      // A flattened view has no native counterpart to receive VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onRequestClose}
       className={joinClasses('flex-1', !isTopSheet && 'pointer-events-none')}
     >

@@ -5,7 +5,7 @@ import { sizes } from '../../../theme/layout';
 import { useBottomInset } from '../layout/useBottomInset';
 import { ListGroupItem } from '../lists/ListGroup';
 import { SectionHeader } from '../SectionHeader';
-import { Text } from '../Text';
+import { SheetTitle } from './SheetTitle';
 
 interface Section<Item> {
   title: string;
@@ -38,9 +38,7 @@ export function SheetList<Item>({
   return (
     <View role="dialog" aria-label={title} className="flex-1">
       <View className="gap-3.5 px-gutter pb-1 pt-1.5">
-        <Text role="heading" variant="title">
-          {title}
-        </Text>
+        <SheetTitle title={title} />
         {toolbar}
       </View>
       <BottomSheetSectionList<Item, Section<Item>>

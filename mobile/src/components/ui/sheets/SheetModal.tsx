@@ -18,8 +18,8 @@ import { useSheetRegistration } from './SheetProvider';
 
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 
-/** True inside a sheet until its opening animation ends. */
-export const IsSheetOpeningContext = createContext(false);
+/** True inside a sheet once its opening animation has ended. */
+export const HasSheetOpenedContext = createContext(false);
 
 export interface SheetControlProps {
   isOpen: boolean;
@@ -45,7 +45,7 @@ export function SheetModal({
   const modalRef = useRef<BottomSheetModal>(null);
   // A closing modal keeps its last props, so its callbacks read `isOpen` through a ref.
   const isOpenRef = useRef(false);
-  const [isOpening, setIsOpening] = useState(true);
+  const [hasOpened, setHasOpened] = useState(false);
   const sheetId = useSheetRegistration(isOpen);
   const discardGuard = useDiscardGuard(onClose);
   const { requestClose } = discardGuard;
@@ -89,7 +89,7 @@ export function SheetModal({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       onChange={(snapIndex) => {
-        setIsOpening(false);
+        if (snapIndex >= 0) setHasOpened(true);
         // The library ignores a dismiss() that precedes its first layout.
         if (snapIndex >= 0 && !isOpenRef.current) modalRef.current?.dismiss();
       }}
@@ -98,9 +98,9 @@ export function SheetModal({
       }}
     >
       <SheetPanel sheetId={sheetId} onRequestClose={requestClose}>
-        <IsSheetOpeningContext value={isOpening}>
+        <HasSheetOpenedContext value={hasOpened}>
           <DiscardGuardContext value={discardGuard}>{children}</DiscardGuardContext>
-        </IsSheetOpeningContext>
+        </HasSheetOpenedContext>
       </SheetPanel>
     </BottomSheetModal>
   );

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { durationsMs } from '../../../theme/layout';
 import { maxFontScale } from '../../../theme/typography';
@@ -45,7 +45,8 @@ export function TabBarItem({
   return (
     <Animated.View style={widthStyle}>
       <Touchable
-        role="tab"
+        // React Native maps `tab` to no VoiceOver trait.
+        role={Platform.OS === 'ios' ? 'button' : 'tab'}
         aria-label={tab.label}
         aria-selected={isSelected}
         feedback="opacity"

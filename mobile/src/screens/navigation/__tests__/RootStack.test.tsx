@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { pressButton, pressControl } from '../../../../test/actions';
 import { renderApp } from '../../../../test/renderApp';
 import { Text } from '../../../components/ui';
+
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 const STATES = {
   'signed out': { isSignedIn: false },
@@ -50,10 +53,10 @@ test('leaves onboarding once the account has completed it', async () => {
 test('switches tabs', async () => {
   const { getPathname } = await renderApp();
 
-  await pressControl('tab', 'Counselors');
+  await pressControl(TAB_ROLE, 'Counselors');
 
   expect(getPathname()).toBe('/counselors');
-  expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Counselors');
+  expect(screen.getByRole(TAB_ROLE, { selected: true })).toHaveAccessibleName('Counselors');
 });
 
 test('shows the not-found screen for an unknown route', async () => {

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { AccessibilityInfo } from 'react-native';
 import { ActionSheet, Button, ConfirmSheet, OptionSheet, TextEditSheet } from '../..';
 import { pressButton, pressControl, typeText } from '../../../../../test/actions';
 import { renderApp } from '../../../../../test/renderApp';
@@ -73,6 +74,18 @@ describe('Sheet', () => {
     await openSheet('Remove');
 
     expect(screen.queryByRole('button', { name: 'Menu' })).toBeNull();
+  });
+
+  test('moves the screen reader to its title once it has opened', async () => {
+    await openSheet('Remove');
+    const title = await screen.findByRole('heading');
+    expect(AccessibilityInfo.sendAccessibilityEvent).not.toHaveBeenCalled();
+
+    // The event bubbles to the sheet's `onChange`, which reports the end of the opening animation.
+    fireEvent(title, 'change', 0);
+
+    const [target, eventType] = AccessibilityInfo.sendAccessibilityEvent.mock.lastCall;
+    expect([target.props.children, eventType]).toEqual(['Remove?', 'focus']);
   });
 
   test('closes on the Android back button', async () => {
