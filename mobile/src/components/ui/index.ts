@@ -25,6 +25,7 @@ export { Input } from './fields/Input';
 export { SearchField } from './fields/SearchField';
 export { TextField } from './fields/TextField';
 
+export { Fade } from './layout/Fade';
 export { Footer } from './layout/Footer';
 export { FormScreen } from './layout/FormScreen';
 export { ScreenList } from './layout/ScreenList';

@@ -38,6 +38,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const borderClass = isFocused ? 'border-primary' : 'border-border';
+  const messageClass = isLabelInline ? 'px-4' : undefined;
 
   return (
     <View className={joinClasses('gap-1.5', className)}>
@@ -62,8 +63,9 @@ export function TextField({
           autoCorrect={!isPassword}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={joinClasses(
-            'flex-1 self-stretch py-3.5',
-            inputProps.multiline && 'max-h-40 min-h-24',
+            'flex-1 self-stretch',
+            // Text scrolls through padding, but not through a margin.
+            inputProps.multiline ? 'my-3.5 max-h-32 min-h-16 py-0' : 'py-3.5',
           )}
           onFocus={(event) => {
             setIsFocused(true);
@@ -87,9 +89,9 @@ export function TextField({
         )}
         {trailing}
       </View>
-      <ErrorText message={error} className="px-4" />
+      <ErrorText message={error} className={messageClass} />
       {hint && !error ? (
-        <Text variant="small" color="secondary" className="px-4">
+        <Text variant="small" color="secondary" className={messageClass}>
           {hint}
         </Text>
       ) : null}

@@ -27,13 +27,13 @@ export function Screen({
       className="flex-1 bg-page"
       style={{ paddingTop: top, paddingLeft: left, paddingRight: right }}
     >
-      <View className="z-10 px-gutter">
+      <View className="z-10 bg-page px-gutter">
         {header}
         {isOffline && <OfflineNotice />}
       </View>
       <View className="-mt-2 flex-1">
         <BottomClearanceContext value={bottomClearance}>{children}</BottomClearanceContext>
-        <Fade opaqueEdge="top" className="top-0 h-fade" />
+        <Fade opaqueEdge="top" className="top-2 h-4" />
       </View>
     </View>
   );

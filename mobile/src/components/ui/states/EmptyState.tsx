@@ -32,7 +32,7 @@ export function EmptyState({
       <Text color="secondary" className="mt-2 max-w-80 text-center">
         {message}
       </Text>
-      {action && <View className="mt-6 gap-2">{action}</View>}
+      {action && <View className="mt-6 min-w-44 gap-2">{action}</View>}
     </View>
   );
 }

@@ -42,7 +42,7 @@ export function QueryStatus({
         icon={CloudOff}
         tint="neutral"
         title="Not available offline"
-        message={`We’ll load ${subject} as soon as you’re back online.`}
+        message={`We’ll load ${subject} when you’re back online.`}
       />
     );
   }
