@@ -1,6 +1,6 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 import type { ModelClient } from '../../src/clients/modelClient.ts';
-import { parseAnswerStatements } from '../../src/domain/replies/interpretMessage.ts';
+import { parseAnswerStatements } from '../../src/domain/replies/interpretation/parseAnswerStatements.ts';
 import { composeReply } from './composeReply.ts';
 
 /** Answers from the context alone, one word every `tokenIntervalMs`. */

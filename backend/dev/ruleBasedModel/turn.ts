@@ -1,5 +1,5 @@
-import { normalizeRequest } from '../../src/domain/replies/detectIntent.ts';
-import { parseAnswerStatements } from '../../src/domain/replies/interpretMessage.ts';
+import { normalizeRequest } from '../../src/domain/replies/interpretation/requestText.ts';
+import { parseAnswerStatements } from '../../src/domain/replies/interpretation/parseAnswerStatements.ts';
 import type { ReplyContext } from '../../src/domain/replies/replyContext.ts';
 import type { Statement } from '../../src/domain/statements/statement.ts';
 import type { Message } from '../../src/schemas/messages.ts';

@@ -1,5 +1,5 @@
-import { normalizeRequest } from '../../../src/domain/replies/detectIntent.ts';
-import { isQuestion } from '../../../src/domain/replies/interpretMessage.ts';
+import { normalizeRequest } from '../../../src/domain/replies/interpretation/requestText.ts';
+import { isQuestion } from '../../../src/domain/replies/interpretation/requestText.ts';
 import type { ContextCareer } from '../../../src/domain/replies/replyContext.ts';
 import { formatEntryRequirement, formatGrowth, formatMedian } from '../figures.ts';
 import { suggestNextStep } from '../nextSteps.ts';

@@ -1,7 +1,7 @@
 import { capitalizeFirstLetter } from '../../../src/domain/matching/wording.ts';
 import { parseSentiment } from '../../../src/domain/memory/sentiment.ts';
-import { isQuestion } from '../../../src/domain/replies/interpretMessage.ts';
-import { DIRECTION_CATEGORIES } from '../../../src/domain/replies/selectContextCareers.ts';
+import { isQuestion } from '../../../src/domain/replies/interpretation/requestText.ts';
+import { DIRECTION_CATEGORIES } from '../../../src/domain/replies/selection/selectContextCareers.ts';
 import { factCategorySchema, type MemoryFact } from '../../../src/schemas/memory.ts';
 import { describeRegionCaveat } from '../figures.ts';
 import { askForMissingFact } from '../nextSteps.ts';

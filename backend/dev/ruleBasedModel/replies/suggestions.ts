@@ -1,6 +1,6 @@
 import { formatSalary } from '../../../src/domain/careers/salary.ts';
 import { formatJobTitle } from '../../../src/domain/matching/wording.ts';
-import { detectSuggestionCriteria } from '../../../src/domain/replies/detectIntent.ts';
+import { detectSuggestionCriteria } from '../../../src/domain/replies/interpretation/suggestionCriteria.ts';
 import type { ContextCareer } from '../../../src/domain/replies/replyContext.ts';
 import { formatDuration } from '../../../src/domain/text/text.ts';
 import { createSuggestionCards, isLowFit, MAX_CARD_COUNT, sortByFit } from '../cards.ts';

@@ -10,10 +10,10 @@ import { buildUserProfile } from '../matching/userProfile.ts';
 import { createUntypedFactContent } from '../memory/factContent.ts';
 import { isConflictingFact, isDuplicateFact } from '../memory/planFactWrite.ts';
 import { selectContextFacts } from '../memory/selectContextFacts.ts';
-import { detectSuggestionCriteria } from './detectIntent.ts';
-import { interpretMessage } from './interpretMessage.ts';
+import { detectSuggestionCriteria } from './interpretation/suggestionCriteria.ts';
+import { interpretMessage } from './interpretation/interpretMessage.ts';
 import type { ContextCareer, ReplyContext, SalaryDifference } from './replyContext.ts';
-import { selectContextCareers } from './selectContextCareers.ts';
+import { selectContextCareers } from './selection/selectContextCareers.ts';
 
 /** The stored data that one reply depends on. */
 export interface ReplyInput {

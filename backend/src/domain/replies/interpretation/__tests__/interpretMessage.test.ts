@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { createTestMessage } from '../../../../test/createReplyContext.ts';
-import { readBundledCatalog } from '../../../services/catalog/bundledCatalog.ts';
-import { createCatalog } from '../../careers/catalog.ts';
-import { interpretMessage, parseAnswerStatements } from '../interpretMessage.ts';
+import { createTestMessage } from '../../../../../test/createReplyContext.ts';
+import { readBundledCatalog } from '../../../../services/catalog/bundledCatalog.ts';
+import { createCatalog } from '../../../careers/catalog.ts';
+import { interpretMessage } from '../interpretMessage.ts';
 
 const catalog = createCatalog(await readBundledCatalog(), []);
 
@@ -87,40 +87,5 @@ describe('interpretMessage', () => {
 
   it('reads a first message as the answer to the greeting', () => {
     expect(interpretText('comics').statedFacts).toMatchObject([{ text: 'likes comics' }]);
-  });
-});
-
-describe('parseAnswerStatements', () => {
-  it.each([
-    ['What do you enjoy?', 'Animals, I guess.', { category: 'interests', text: 'likes animals' }],
-    [
-      'What’s your current job?',
-      'a line cook',
-      { attribute: 'currentJobTitle', value: 'line cook' },
-    ],
-    ['What’s your highest level of education?', 'high school', { value: 'high_school' }],
-    ['How would a friend describe you?', 'quiet', { category: 'personality' }],
-    ['What’s the lowest salary you could accept?', 'ok 55k', { value: 55_000 }],
-    ['How long could you train?', 'maybe two years', { value: 24 }],
-  ])('reads the answer to "%s"', (question, answer, expectedStatement) => {
-    expect(parseAnswerStatements(answer, question)).toMatchObject([
-      { ...expectedStatement, sourceExcerpt: answer },
-    ]);
-  });
-
-  it.each([
-    'idk',
-    'thanks',
-    'tell me a joke',
-    'the second one',
-    'make a plan',
-    'typical day',
-    'Let’s check in on my plan.',
-  ])('does not take "%s" for an interest', (text) => {
-    expect(parseAnswerStatements(text, 'What do you enjoy?')).toEqual([]);
-  });
-
-  it('reads nothing into a phrase that answers no question', () => {
-    expect(parseAnswerStatements('animals', 'Here are three careers.')).toEqual([]);
   });
 });
