@@ -30,12 +30,13 @@ async function readApiError(response: Response): Promise<ApiError> {
   );
 }
 
-/** Rejects unless the body is empty or complete JSON. */
+/** Rejects unless the status is 204 or the body is complete JSON. */
 async function bufferResponse(response: Response): Promise<Response> {
+  if (response.status === 204) return response;
   const body = await response.text();
   // On Android, `text()` resolves with a truncated body after a dropped connection or a timeout.
-  if (body) JSON.parse(body);
-  return new Response(body || null, { status: response.status });
+  JSON.parse(body);
+  return new Response(body, { status: response.status });
 }
 
 /** The timeout runs until `readResponse` resolves. */

@@ -79,11 +79,14 @@ test.each([
   expect(onError.mock.lastCall[0]).toMatchObject({ name: 'NetworkError', reason: 'timeout' });
 });
 
-test('treats a truncated body as a network error', async () => {
-  const { api } = setUpClient(() => new Response('{"displayName":"Zo'));
+test.each(['{"displayName":"Zo', ''])(
+  'treats the truncated body %j as a network error',
+  async (body) => {
+    const { api } = setUpClient(() => new Response(body));
 
-  await expect(api.GET('/account')).rejects.toMatchObject({ reason: 'unreachable' });
-});
+    await expect(api.GET('/account')).rejects.toMatchObject({ reason: 'unreachable' });
+  },
+);
 
 test('probes connectivity when the server is unreachable', async () => {
   const { api } = setUpClient(() => Promise.reject(new TypeError('Network request failed')));
