@@ -71,6 +71,8 @@ export function createSessionStore({
       },
 
       async signIn({ token, user }) {
+        // A slow request can return after another form has signed in.
+        if (get().session) return;
         // The user id is written last, so an interruption cannot pair it with another user's token.
         await clearUserStorage();
         await tokenStore.setToken(token);

@@ -140,6 +140,26 @@ test('gives the next account none of the previous account’s data', async () =>
   expect(result.current.facts).toBeUndefined();
 });
 
+test('ignores a sign-in response that arrives after another one', async () => {
+  const { api, result } = await renderSession();
+  const { auth, session } = result.current;
+  api.addAccount(buildAccount({ email: 'next@example.com' }), TEST_PASSWORD);
+
+  await runAction(() => auth.signIn({ email: 'next@example.com', password: TEST_PASSWORD }));
+
+  expect(result.current.session).toBe(session);
+});
+
+test('shows Sign-in when the token cannot be read', async () => {
+  const { restartApp, getPathname, tokenStore } = await renderSession();
+  jest.spyOn(tokenStore, 'getToken').mockRejectedValue(new Error('Could not decrypt the value'));
+  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+
+  await restartApp();
+
+  expect(getPathname()).toBe('/sign-in');
+});
+
 test('discards a token that survived a reinstall', async () => {
   const { restartApp, getPathname, tokenStore } = await renderSession();
   await AsyncStorage.clear();
