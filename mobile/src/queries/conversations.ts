@@ -1,14 +1,13 @@
 import {
   useInfiniteQuery,
   useMutation,
-  useMutationState,
   useQuery,
   type QueryClient,
   type QueryKey,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { hasErrorCode } from '../domain/errors';
+import { ignoreNotFound } from '../domain/errors';
 import type {
   Conversation,
   ConversationStatus,
@@ -19,7 +18,7 @@ import { readData } from '../services/apiClient';
 import { removeLocalConversations, updateLocalConversation } from '../stores/localConversations';
 import { useSession } from '../stores/sessionContext';
 import { invalidateMemory, invalidateQueries } from './invalidation';
-import type { Mutation } from './mutation';
+import { usePendingVariables, type Mutation } from './mutation';
 import { CURSOR_PAGINATION, flattenPages, mapPages, type PagedData } from './pagination';
 import { queryKeys } from './queryKeys';
 
@@ -102,12 +101,8 @@ export function useUpdateConversation(): Mutation<ConversationUpdate, Conversati
   });
 }
 
-/** The updates that the server has not answered yet. */
 export function usePendingConversationUpdates(): ConversationUpdate[] {
-  return useMutationState({
-    filters: { mutationKey: UPDATE_MUTATION_KEY, status: 'pending' },
-    select: ({ state }) => state.variables as ConversationUpdate,
-  });
+  return usePendingVariables(UPDATE_MUTATION_KEY);
 }
 
 /** Also succeeds when the server no longer has the conversation, so its local copy is removed. */
@@ -115,9 +110,7 @@ export function useDeleteConversation(): Mutation<{ id: string }> {
   const { api, queryClient, stores } = useSession();
   return useMutation({
     mutationFn: ({ id }) =>
-      api.DELETE('/conversations/{id}', { params: { path: { id } } }).catch((error: unknown) => {
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      }),
+      api.DELETE('/conversations/{id}', { params: { path: { id } } }).catch(ignoreNotFound),
     onSuccess(_, { id }) {
       removeLocalConversations(stores, (conversationId) => conversationId === id);
       updateCachedLists(queryClient, (conversations) =>

@@ -1,5 +1,7 @@
 import {
   hashKey,
+  useMutationState,
+  type MutationKey,
   type QueryClient,
   type QueryKey,
   type UseMutationResult,
@@ -13,22 +15,25 @@ export type Mutation<Variables = void, Result = unknown> = UseMutationResult<
 >;
 
 interface SerialOptions {
-  mutationKey: QueryKey;
   scope: { id: string };
   onSettled: () => void;
 }
 
-/**
- * Options for the mutations of a query with optimistic updates. They reach the server in order, and
- * the query refetches only after the last one, so a response cannot undo a pending update.
- */
+/** Makes the mutations of one query reach the server in order, and refetches it after each. */
 export function getSerialOptions(queryClient: QueryClient, queryKey: QueryKey): SerialOptions {
   return {
-    mutationKey: queryKey,
     scope: { id: hashKey(queryKey) },
-    onSettled() {
-      const isLastMutation = queryClient.isMutating({ mutationKey: queryKey }) === 1;
-      if (isLastMutation) invalidateQueries(queryClient, [queryKey]);
-    },
+    onSettled: () => invalidateQueries(queryClient, [queryKey]),
   };
+}
+
+/**
+ * The variables of the mutations that the server has not answered, oldest first. An optimistic
+ * update applies them over the cached data, so the cache holds only what the server has confirmed.
+ */
+export function usePendingVariables<Variables>(mutationKey: MutationKey): Variables[] {
+  return useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: ({ state }) => state.variables as Variables,
+  });
 }

@@ -1,16 +1,26 @@
 import {
   useMutation,
   useQuery,
+  type MutationKey,
   type QueryClient,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { CreatePlanRequest, Plan, PlanStepDraft, UpdatePlanRequest } from '../generated/api';
+import { ignoreNotFound } from '../domain/errors';
+import type {
+  CreatePlanRequest,
+  Plan,
+  PlanStepDraft,
+  UpdatePlanRequest,
+  UpdatePlanStepRequest,
+} from '../generated/api';
 import { readData, type ApiClient } from '../services/apiClient';
 import type { Session } from '../stores/session';
 import { useSession } from '../stores/sessionContext';
-import { getSerialOptions, type Mutation } from './mutation';
+import { getSerialOptions, usePendingVariables, type Mutation } from './mutation';
 import { queryKeys } from './queryKeys';
+
+const SET_DONE_MUTATION_KEY = ['setPlanStepDone'];
 
 interface PlanParams {
   planId: string;
@@ -20,6 +30,15 @@ interface StepParams extends PlanParams {
   stepId: string;
 }
 
+interface StepChange extends StepParams {
+  isDone: boolean;
+}
+
+interface PlanResponse {
+  data?: Plan;
+  response: Response;
+}
+
 export function getPlansOptions({ api }: Session): UseQueryOptions<Plan[]> {
   return {
     queryKey: queryKeys.plans,
@@ -27,17 +46,30 @@ export function getPlansOptions({ api }: Session): UseQueryOptions<Plan[]> {
   };
 }
 
+function applyStepChange(plans: Plan[], { stepId, isDone }: StepChange): Plan[] {
+  return plans.map((plan) => ({
+    ...plan,
+    steps: plan.steps.map((step) => (step.id === stepId ? { ...step, isDone } : step)),
+  }));
+}
+
+/** `select` receives the plans with pending step changes applied. */
+function usePlansQuery<Data>(select: (plans: Plan[]) => Data): UseQueryResult<Data> {
+  const changes = usePendingVariables<StepChange>(SET_DONE_MUTATION_KEY);
+  return useQuery({
+    ...getPlansOptions(useSession()),
+    select: (plans) => select(changes.reduce(applyStepChange, plans)),
+  });
+}
+
 /** Newest first. */
 export function usePlans(): UseQueryResult<Plan[]> {
-  return useQuery(getPlansOptions(useSession()));
+  return usePlansQuery((plans) => plans);
 }
 
 /** Selects from the list, so it works offline. `data` is null for an unknown id. */
 export function usePlan(planId: string): UseQueryResult<Plan | null> {
-  return useQuery({
-    ...getPlansOptions(useSession()),
-    select: (plans) => plans.find(({ id }) => id === planId) ?? null,
-  });
+  return usePlansQuery((plans) => plans.find(({ id }) => id === planId) ?? null);
 }
 
 function updateCachedPlans(queryClient: QueryClient, update: (plans: Plan[]) => Plan[]): void {
@@ -52,14 +84,13 @@ function upsertPlan(plans: Plan[], savedPlan: Plan): Plan[] {
 
 /** A mutation whose response is the whole plan. */
 function usePlanMutation<Variables>(
-  sendRequest: (
-    api: ApiClient,
-    variables: Variables,
-  ) => Promise<{ data?: Plan; response: Response }>,
+  sendRequest: (api: ApiClient, variables: Variables) => Promise<PlanResponse>,
+  mutationKey?: MutationKey,
 ): Mutation<Variables, Plan> {
   const { api, queryClient } = useSession();
   return useMutation({
     ...getSerialOptions(queryClient, queryKeys.plans),
+    mutationKey,
     mutationFn: (variables) => readData(sendRequest(api, variables)),
     onSuccess: (plan) => updateCachedPlans(queryClient, (plans) => upsertPlan(plans, plan)),
   });
@@ -79,7 +110,8 @@ export function useDeletePlan(): Mutation<PlanParams> {
   const { api, queryClient } = useSession();
   return useMutation({
     ...getSerialOptions(queryClient, queryKeys.plans),
-    mutationFn: ({ planId: id }) => api.DELETE('/plans/{id}', { params: { path: { id } } }),
+    mutationFn: ({ planId: id }) =>
+      api.DELETE('/plans/{id}', { params: { path: { id } } }).catch(ignoreNotFound),
     onSuccess: (_, { planId }) =>
       updateCachedPlans(queryClient, (plans) => plans.filter(({ id }) => id !== planId)),
   });
@@ -91,42 +123,23 @@ export function useAddPlanStep(): Mutation<PlanParams & PlanStepDraft, Plan> {
   );
 }
 
-export function useUpdatePlanStep(): Mutation<StepParams & Partial<PlanStepDraft>, Plan> {
-  return usePlanMutation((api, { planId: id, stepId, ...body }) =>
-    api.PATCH('/plans/{id}/steps/{stepId}', { params: { path: { id, stepId } }, body }),
-  );
-}
-
 export function useDeletePlanStep(): Mutation<StepParams, Plan> {
   return usePlanMutation((api, { planId: id, stepId }) =>
     api.DELETE('/plans/{id}/steps/{stepId}', { params: { path: { id, stepId } } }),
   );
 }
 
-/** Optimistic. A failure reverts only its own step. */
-export function useSetPlanStepDone(): Mutation<StepParams & { isDone: boolean }> {
-  const { api, queryClient } = useSession();
+function updateStep(
+  api: ApiClient,
+  { planId: id, stepId, ...body }: StepParams & UpdatePlanStepRequest,
+): Promise<PlanResponse> {
+  return api.PATCH('/plans/{id}/steps/{stepId}', { params: { path: { id, stepId } }, body });
+}
 
-  function setCachedState(stepId: string, isDone: boolean): void {
-    updateCachedPlans(queryClient, (plans) =>
-      plans.map((plan) => ({
-        ...plan,
-        steps: plan.steps.map((step) => (step.id === stepId ? { ...step, isDone } : step)),
-      })),
-    );
-  }
+export function useUpdatePlanStep(): Mutation<StepParams & Partial<PlanStepDraft>, Plan> {
+  return usePlanMutation(updateStep);
+}
 
-  return useMutation({
-    ...getSerialOptions(queryClient, queryKeys.plans),
-    mutationFn: ({ planId: id, stepId, isDone }) =>
-      api.PATCH('/plans/{id}/steps/{stepId}', {
-        params: { path: { id, stepId } },
-        body: { isDone },
-      }),
-    async onMutate({ stepId, isDone }) {
-      await queryClient.cancelQueries({ queryKey: queryKeys.plans });
-      setCachedState(stepId, isDone);
-    },
-    onError: (_, { stepId, isDone }) => setCachedState(stepId, !isDone),
-  });
+export function useSetPlanStepDone(): Mutation<StepChange, Plan> {
+  return usePlanMutation<StepChange>(updateStep, SET_DONE_MUTATION_KEY);
 }

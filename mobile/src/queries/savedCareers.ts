@@ -4,14 +4,22 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import type { CareerSummary, SavedCareer } from '../generated/api';
 import { readData } from '../services/apiClient';
 import type { Session } from '../stores/session';
 import { useSession } from '../stores/sessionContext';
 import { MAX_OFFLINE_SAVED_CAREER_COUNT } from './cache/cachePolicy';
 import { getCareerOptions } from './careers';
-import { getSerialOptions, type Mutation } from './mutation';
+import { getSerialOptions, usePendingVariables, type Mutation } from './mutation';
 import { queryKeys } from './queryKeys';
+
+const SET_SAVED_MUTATION_KEY = ['setCareerSaved'];
+
+interface SavedChange {
+  career: CareerSummary;
+  isSaved: boolean;
+}
 
 /** Fetches the missing or invalidated details one at a time, so screens' requests are not delayed. */
 async function prefetchCareerProfiles(
@@ -37,40 +45,46 @@ export function getSavedCareersOptions(session: Session): UseQueryOptions<SavedC
   };
 }
 
-/** Newest first. */
+function applySavedChange(
+  savedCareers: SavedCareer[],
+  { career, isSaved }: SavedChange,
+): SavedCareer[] {
+  const otherCareers = savedCareers.filter(({ careerId }) => careerId !== career.id);
+  return isSaved
+    ? [{ careerId: career.id, career, savedAt: new Date().toISOString() }, ...otherCareers]
+    : otherCareers;
+}
+
+/** Newest first, with pending changes applied. */
 export function useSavedCareers(): UseQueryResult<SavedCareer[]> {
-  return useQuery(getSavedCareersOptions(useSession()));
+  const changes = usePendingVariables<SavedChange>(SET_SAVED_MUTATION_KEY);
+  return useQuery({
+    ...getSavedCareersOptions(useSession()),
+    select: useCallback(
+      (savedCareers: SavedCareer[]) => changes.reduce(applySavedChange, savedCareers),
+      [changes],
+    ),
+  });
 }
 
 export function useIsCareerSaved(careerId: string): boolean {
   return useSavedCareers().data?.some((savedCareer) => savedCareer.careerId === careerId) ?? false;
 }
 
-/** Optimistic. A failure reverts only its own career. */
-export function useSetCareerSaved(): Mutation<{ career: CareerSummary; isSaved: boolean }> {
+export function useSetCareerSaved(): Mutation<SavedChange> {
   const { api, queryClient } = useSession();
-
-  function setCachedState(career: CareerSummary, isSaved: boolean): void {
-    queryClient.setQueryData<SavedCareer[]>(queryKeys.savedCareers, (savedCareers = []) => {
-      const others = savedCareers.filter(({ careerId }) => careerId !== career.id);
-      return isSaved
-        ? [{ careerId: career.id, career, savedAt: new Date().toISOString() }, ...others]
-        : others;
-    });
-  }
-
   return useMutation({
     ...getSerialOptions(queryClient, queryKeys.savedCareers),
+    mutationKey: SET_SAVED_MUTATION_KEY,
     mutationFn({ career, isSaved }) {
       const options = { params: { path: { careerId: career.id } } };
       return isSaved
         ? api.PUT('/saved-careers/{careerId}', options)
         : api.DELETE('/saved-careers/{careerId}', options);
     },
-    async onMutate({ career, isSaved }) {
-      await queryClient.cancelQueries({ queryKey: queryKeys.savedCareers });
-      setCachedState(career, isSaved);
-    },
-    onError: (_, { career, isSaved }) => setCachedState(career, !isSaved),
+    onSuccess: (_, change) =>
+      queryClient.setQueryData<SavedCareer[]>(queryKeys.savedCareers, (savedCareers = []) =>
+        applySavedChange(savedCareers, change),
+      ),
   });
 }

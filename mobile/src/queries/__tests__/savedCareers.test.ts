@@ -36,6 +36,26 @@ test('reverts a save that fails', async () => {
   expect(result.current.isSaved).toBe(false);
 });
 
+test('stays unsaved when a save and the following removal both fail', async () => {
+  const { api, result, saveResponse } = await startSave();
+  api.setRoutes({
+    'DELETE /saved-careers/{careerId}': () => createErrorResponse(500, 'internal_error'),
+  });
+  await runAction(() => result.current.setSaved({ career, isSaved: false }));
+
+  await runAction(() => saveResponse.resolve(createErrorResponse(500, 'internal_error')));
+
+  expect(result.current.isSaved).toBe(false);
+});
+
+test('does not restore an unconfirmed save after a restart', async () => {
+  const { result, restartApp } = await startSave();
+
+  await restartApp();
+
+  expect(result.current.isSaved).toBe(false);
+});
+
 test('sends a removal only after the pending save', async () => {
   const { api, result, saveResponse } = await startSave();
   await runAction(() => result.current.setSaved({ career, isSaved: false }));

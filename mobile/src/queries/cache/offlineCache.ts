@@ -65,7 +65,7 @@ export async function startOfflineCache(
         removeEntry(key);
       }
     }
-    // An entry can hold an optimistic update that the server never received.
+    // An entry does not record whether its query was invalidated after the write.
     await queryClient.invalidateQueries();
   }
 
