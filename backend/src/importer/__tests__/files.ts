@@ -1,14 +1,7 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { onTestFinished } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
-
-export async function createTemporaryDirectory() {
-  const directory = await mkdtemp(join(tmpdir(), 'metier-importer-'));
-  onTestFinished(() => rm(directory, { recursive: true }));
-  return directory;
-}
+import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory.ts';
 
 /** Turns objects keyed by column name into a header row and data rows. */
 export function convertToSheetRows(records) {

@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory.ts';
 import { readManifest } from '../manifest.ts';
-import { createTemporaryDirectory } from './files.ts';
 import { buildManifest } from './sourceFiles.ts';
 
 async function writeManifestText(text) {

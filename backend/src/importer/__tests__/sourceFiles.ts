@@ -1,7 +1,8 @@
 import { join } from 'node:path';
 import writeExcelFile from 'write-excel-file/node';
+import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory.ts';
 import { readPublishedCatalog } from '../readPublishedCatalog.ts';
-import { convertToSheetRows, createTemporaryDirectory, writeJson } from './files.ts';
+import { convertToSheetRows, writeJson } from './files.ts';
 import {
   buildProjectionRow,
   buildRatingRows,

@@ -1,10 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
+import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory.ts';
 import { bundledCareerSchema } from '../../schemas/catalog.ts';
 import { writeBundledFigures } from '../writeBundledFigures.ts';
 import { buildBundledText } from './bundledText.ts';
-import { createTemporaryDirectory, writeJson } from './files.ts';
+import { writeJson } from './files.ts';
 import { buildTables, importTables } from './sourceFiles.ts';
 
 async function readJson(filePath) {

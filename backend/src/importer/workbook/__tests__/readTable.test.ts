@@ -2,7 +2,8 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
-import { createTemporaryDirectory, writeWorkbook } from '../../__tests__/files.ts';
+import { createTemporaryDirectory } from '../../../../test/createTemporaryDirectory.ts';
+import { writeWorkbook } from '../../__tests__/files.ts';
 import { blsCodeCell, numberCell } from '../cells.ts';
 import { readTable } from '../readTable.ts';
 
