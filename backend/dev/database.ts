@@ -1,7 +1,8 @@
 import { existsSync } from 'node:fs';
 import mysql from 'mysql2/promise';
+import { runWithPool } from '../src/cli/runCommand.ts';
 import { readDatabaseConfig, type DatabaseConfig } from '../src/config.ts';
-import { createPool, getConnectionOptions } from '../src/db/pool.ts';
+import { getConnectionOptions } from '../src/db/pool.ts';
 import { runMigrations } from '../src/db/runMigrations.ts';
 import { seedCatalog } from '../src/services/catalog/saveCatalog.ts';
 
@@ -54,10 +55,5 @@ export function dropDatabase(config: DatabaseConfig): Promise<void> {
 export async function prepareDatabase(config: DatabaseConfig): Promise<void> {
   await createDatabase(config);
   await runMigrations(config);
-  const pool = createPool(config);
-  try {
-    await seedCatalog(pool);
-  } finally {
-    await pool.end();
-  }
+  await runWithPool(config, seedCatalog);
 }

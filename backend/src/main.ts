@@ -1,9 +1,8 @@
 import { createApp } from './app.ts';
-import { runCommand } from './cli/runCommand.ts';
+import { runCommand, runWithPool } from './cli/runCommand.ts';
 import { createChatCompletionsClient } from './clients/chatCompletionsClient.ts';
 import { createSmtpMailer } from './clients/mailer.ts';
 import { readMailConfig, readProductionConfig } from './config.ts';
-import { createPool } from './db/pool.ts';
 import { systemClock } from './domain/clock.ts';
 import { createLogger } from './logger.ts';
 import { startServer } from './server.ts';
@@ -21,8 +20,7 @@ await runCommand(async () => {
   const mailer = process.env.SMTP_URL ? createSmtpMailer(readMailConfig(process.env)) : null;
   const modelClient = createChatCompletionsClient(config);
   const logger = createLogger();
-  const pool = createPool(config);
-  try {
+  await runWithPool(config, async (pool) => {
     const app = await createApp({ pool, modelClient, mailer, clock: systemClock, logger, config });
     warmUpReplyPath(app.dependencies.getCatalog());
     const server = await startServer(app);
@@ -32,7 +30,5 @@ await runCommand(async () => {
     await stopSignal;
     logger.info('Draining running replies');
     await server.stop();
-  } finally {
-    await pool.end();
-  }
+  });
 });

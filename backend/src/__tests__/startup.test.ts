@@ -1,6 +1,9 @@
 import { describe, expect, it } from 'vitest';
+import { prepareDatabase } from '../../dev/database.ts';
 import { startDatabaseProxy } from '../../test/databaseProxy.ts';
+import { createTestDatabaseConfig } from '../../test/testDatabase.ts';
 import { createEmptyDatabase } from '../../test/useTestDatabase.ts';
+import { runWithPool } from '../cli/runCommand.ts';
 import { runMigrations } from '../db/runMigrations.ts';
 import { PROCESS_TEST_OPTIONS, spawnEntry, useServerProcesses } from './serverProcess.ts';
 
@@ -44,10 +47,26 @@ describe('starting the server', PROCESS_TEST_OPTIONS, () => {
     expect(await getStartupError({ ...environment, SMTP_URL })).toContain('MAIL_FROM');
   });
 
+  it('names CREATE DATABASE when the database does not exist', async () => {
+    const { DATABASE_URL } = createTestDatabaseConfig();
+
+    expect(await getStartupError({ ...environment, DATABASE_URL })).toContain('CREATE DATABASE');
+  });
+
   it('names db:migrate when the database has no tables', async () => {
     const { DATABASE_URL } = await createEmptyDatabase();
 
     expect(await getStartupError({ ...environment, DATABASE_URL })).toContain('db:migrate');
+  });
+
+  it('names db:migrate when only the latest migration is pending', async () => {
+    const config = await createEmptyDatabase();
+    await prepareDatabase(config);
+    await runWithPool(config, (pool) =>
+      pool.query('DELETE FROM schemaversion ORDER BY version DESC LIMIT 1'),
+    );
+
+    expect(await getStartupError({ ...environment, ...config })).toContain('db:migrate');
   });
 
   it('names db:seed when the catalog is empty', async () => {

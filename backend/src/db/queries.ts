@@ -81,6 +81,10 @@ export function isDuplicateKeyError(error: unknown): boolean {
   return getErrorCode(error) === 'ER_DUP_ENTRY';
 }
 
+export function isUnknownDatabaseError(error: unknown): boolean {
+  return getErrorCode(error) === 'ER_BAD_DB_ERROR';
+}
+
 export function isConnectionError(error: unknown): boolean {
   const isFatal = error instanceof Error && 'fatal' in error && error.fatal === true;
   return isFatal || CONNECTION_ERROR_CODES.includes(getErrorCode(error));

@@ -1,15 +1,15 @@
-import { cp, mkdtemp, readdir, rm, symlink } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { cp, readdir, symlink } from 'node:fs/promises';
 import path from 'node:path';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { createEmptyDatabase } from '../../../test/useTestDatabase.ts';
+import { describe, expect, it } from 'vitest';
+import { createTemporaryDirectory } from '../../../test/createTemporaryDirectory.ts';
+import { createEmptyDatabase, useTestDatabase } from '../../../test/useTestDatabase.ts';
 import {
   BACKEND_DIRECTORY,
   PROCESS_TEST_OPTIONS,
   spawnEntry,
 } from '../../__tests__/serverProcess.ts';
 import type { DatabaseConfig } from '../../config.ts';
-import { runMigrations } from '../runMigrations.ts';
+import { assertMigrated, runMigrations } from '../runMigrations.ts';
 
 const MIGRATION_COUNT = (await readdir(path.join(BACKEND_DIRECTORY, 'migrations'))).length;
 const ALL_APPLIED_OUTPUT = `Applied ${MIGRATION_COUNT} migrations.\n`;
@@ -21,9 +21,7 @@ async function runMigrateCommand(directory: string, databaseConfig: DatabaseConf
 }
 
 async function copyCheckout(directoryName: string) {
-  const temporaryDirectory = await mkdtemp(path.join(tmpdir(), 'metier-'));
-  onTestFinished(() => rm(temporaryDirectory, { recursive: true }));
-  const directory = path.join(temporaryDirectory, directoryName);
+  const directory = path.join(await createTemporaryDirectory(), directoryName);
   for (const name of ['package.json', 'migrations', 'src']) {
     await cp(path.join(BACKEND_DIRECTORY, name), path.join(directory, name), { recursive: true });
   }
@@ -72,5 +70,15 @@ describe('runMigrations', PROCESS_TEST_OPTIONS, () => {
     const output = await runMigrateCommand(directory, await createEmptyDatabase());
 
     expect(output).toBe(ALL_APPLIED_OUTPUT);
+  });
+});
+
+describe('assertMigrated', () => {
+  const { pool } = useTestDatabase();
+
+  it('accepts the schema of a later release', async () => {
+    await pool.query('INSERT INTO schemaversion (version) VALUES (?)', [MIGRATION_COUNT + 1]);
+
+    await expect(assertMigrated(pool)).resolves.toBeUndefined();
   });
 });
