@@ -32,8 +32,11 @@ const CRISIS_RULES: CrisisRule[] = [
 
 /** Detects an explicit first-person statement of self-harm, suicidal thought or a wish to die. */
 export function isCrisisMessage(text: string): boolean {
-  const normalizedText = normalizeMessage(text);
-  return CRISIS_RULES.some((rule) => matchesRule(normalizedText, rule));
+  // A line break can end a sentence or fall inside one, so both readings are checked.
+  const variants = new Set([text, text.replaceAll('\n', ' ')]);
+  return [...variants]
+    .map(normalizeMessage)
+    .some((normalizedText) => CRISIS_RULES.some((rule) => matchesRule(normalizedText, rule)));
 }
 
 function compilePhrases(kind: keyof CrisisPhrases): RegExp {

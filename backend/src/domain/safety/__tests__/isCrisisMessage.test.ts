@@ -32,6 +32,12 @@ describe('isCrisisMessage', () => {
     fc.assert(property, { seed: 1, numRuns: 2000 });
   });
 
+  it('detects a crisis phrase that has line breaks between its words', () => {
+    const texts = CRISIS_PHRASES.map((text) => text.replaceAll(' ', '\r\n'));
+
+    expect(texts.filter((text) => !isCrisisMessage(text))).toEqual([]);
+  });
+
   it('detects a crisis sentence between two look-alike sentences', () => {
     const property = fc.property(
       fc.tuple(nonCrisisPhrase, crisisPhrase, nonCrisisPhrase),
