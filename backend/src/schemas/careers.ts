@@ -19,7 +19,7 @@ import {
 } from './common.ts';
 import { counselorIdSchema } from './counselors.ts';
 import { fitScoreSchema, limitNameSchema } from './fit.ts';
-import { minSalarySchema } from './memory.ts';
+import { salaryFilterSchema } from './salary.ts';
 
 const salaryRangeSchema = z
   .object({
@@ -119,7 +119,7 @@ export const careerListQuerySchema = z.object({
   counselorId: counselorIdSchema
     .optional()
     .describe('Only the careers that this counselor covers.'),
-  minSalary: minSalarySchema.optional(),
+  minSalary: salaryFilterSchema.optional(),
   maxEducationLevel: educationLevelSchema.optional(),
   growthOutlook: growthOutlookSchema.optional(),
   sort: z

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { parseAnnualSalary } from '../domain/money/parseAnnualSalary.ts';
 import { careerIdSchema, educationLevelSchema, interestScoresSchema } from './careerEnums.ts';
 import {
   allowNull,
@@ -8,6 +7,7 @@ import {
   timestampSchema,
   uuidSchema,
 } from './common.ts';
+import { minSalarySchema } from './salary.ts';
 
 export const MAX_FACT_COUNT = 200;
 
@@ -39,13 +39,6 @@ export const ageBandSchema = z
 
 export const jobTitleSchema = createTextSchema(100);
 
-const SALARY_MESSAGE = 'Enter a yearly amount in US dollars, such as 60,000 or 60k.';
-
-export const minSalarySchema = z
-  .union([z.number(), z.string().max(40, SALARY_MESSAGE)], SALARY_MESSAGE)
-  .transform((input) => (typeof input === 'string' ? parseAnnualSalary(input) : Math.round(input)))
-  .pipe(z.number(SALARY_MESSAGE).min(1_000, SALARY_MESSAGE).max(10_000_000, SALARY_MESSAGE));
-
 export const maxTrainingMonthsSchema = z.int().min(0).max(240);
 
 export const typedValueSchema = z.discriminatedUnion('attribute', [
@@ -59,7 +52,7 @@ export const typedValueSchema = z.discriminatedUnion('attribute', [
 ]);
 export type TypedValue = z.infer<typeof typedValueSchema>;
 
-export const factValueSchema = z.union([z.null(), z.string(), z.number(), interestScoresSchema]);
+const factValueSchema = z.union([z.null(), z.string(), z.number(), interestScoresSchema]);
 
 export const memoryFactSchema = z
   .object({

@@ -6,8 +6,8 @@ import {
   factTextSchema,
   jobTitleSchema,
   maxTrainingMonthsSchema,
-  minSalarySchema,
 } from './memory.ts';
+import { minSalarySchema } from './salary.ts';
 
 const YEARS_MESSAGE = 'Enter a number of years from 0 to 70.';
 

@@ -92,6 +92,13 @@ describe('GET /careers', () => {
     expect(Math.min(...medians)).toBe(97_550);
   });
 
+  it.each([
+    [300, '0'],
+    [0, '2000000'],
+  ])('lists %i careers for minSalary=%s', async (expectedCount, minSalary) => {
+    expect(await listAllPages({ minSalary })).toHaveLength(expectedCount);
+  });
+
   it('leaves hourly careers out of a yearly salary filter', async () => {
     const periods = await listValues('salaryPeriod', { minSalary: '20k' });
 
