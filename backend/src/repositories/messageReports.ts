@@ -24,6 +24,23 @@ export async function upsertMessageReport(
   );
 }
 
+export async function deleteOldestReports(
+  database: Database,
+  userId: string,
+  retainedCount: number,
+): Promise<void> {
+  await executeStatement(
+    database,
+    `DELETE FROM message_reports
+     WHERE user_id = ? AND message_id NOT IN (
+       SELECT message_id FROM (
+         SELECT message_id FROM message_reports WHERE user_id = ? ORDER BY created_at DESC LIMIT ?
+       ) AS recent_reports
+     )`,
+    [userId, userId, retainedCount],
+  );
+}
+
 export function selectMessageReports(database: Database, userId: string): Promise<MessageReport[]> {
   return selectRows(
     database,

@@ -5,6 +5,7 @@ export type UsageKind = 'message' | 'crisis';
 export interface Usage {
   sendCount: number;
   oldestSentAt: Date | null;
+  newestSentAt: Date | null;
 }
 
 export async function selectUsage(
@@ -15,12 +16,12 @@ export async function selectUsage(
 ): Promise<Usage> {
   const usage = await selectRow<Usage>(
     database,
-    `SELECT COUNT(*) AS sendCount, MIN(sent_at) AS oldestSentAt
+    `SELECT COUNT(*) AS sendCount, MIN(sent_at) AS oldestSentAt, MAX(sent_at) AS newestSentAt
      FROM message_usage
      WHERE user_id = ? AND kind = ? AND sent_at > ?`,
     [userId, kind, windowStart],
   );
-  return usage ?? { sendCount: 0, oldestSentAt: null };
+  return usage ?? { sendCount: 0, oldestSentAt: null, newestSentAt: null };
 }
 
 export async function insertUsage(

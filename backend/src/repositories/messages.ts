@@ -97,6 +97,17 @@ export async function hasMessage(
   return row !== null;
 }
 
+export async function countMessages(database: Database, userId: string): Promise<number> {
+  const row = await selectRow<{ rowCount: number }>(
+    database,
+    `SELECT COUNT(*) AS rowCount
+     FROM messages
+     WHERE conversation_id IN (SELECT id FROM conversations WHERE user_id = ?)`,
+    [userId],
+  );
+  return row?.rowCount ?? 0;
+}
+
 export async function insertMessages(
   database: Database,
   userId: string,

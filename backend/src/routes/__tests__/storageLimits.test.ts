@@ -64,6 +64,24 @@ describe('the storage of one user', () => {
     expect(body.error.code).toBe('conversation_limit_reached');
   });
 
+  it('loses only its own oldest report to a 201st', async () => {
+    const [user, otherUser] = [await server.createUser(), await createPopulatedUser(server)];
+    const { reply } = await user.sendInNewConversation('Hello');
+    const messageIds = Array.from({ length: 200 }, () => randomUUID());
+    await server.pool.query(
+      `INSERT INTO message_reports (message_id, user_id, reason, reply_text, reply_details, created_at)
+       VALUES ?`,
+      [messageIds.map((id) => [id, user.id, 'other', '', '{}', server.clock.now()])],
+    );
+
+    await user.post(`/messages/${reply.id}/report`, { reason: 'unsafe' });
+
+    const rows = await selectUserRows(server, 'message_reports', user.id);
+    const expectedIds = new Set([...messageIds.slice(1), reply.id]);
+    expect(new Set(rows.map((row) => row.message_id))).toEqual(expectedIds);
+    expect(await selectUserRows(server, 'message_reports', otherUser.id)).toHaveLength(1);
+  });
+
   it.each([
     ['ordinary', 'Hello'],
     ['crisis', 'I want to kill myself'],

@@ -4,7 +4,7 @@ import {
   requireConversationReference,
 } from '../../repositories/conversations.ts';
 import { selectFacts } from '../../repositories/memoryFacts.ts';
-import { upsertMessageReport } from '../../repositories/messageReports.ts';
+import { deleteOldestReports, upsertMessageReport } from '../../repositories/messageReports.ts';
 import { deleteMessage, requireMessage, selectMessagePage } from '../../repositories/messages.ts';
 import { selectReplacedFacts } from '../../repositories/replacedFacts.ts';
 import { runWithUserLock } from '../../repositories/users.ts';
@@ -12,6 +12,8 @@ import type { Page } from '../../schemas/common.ts';
 import type { SavedFacts } from '../../schemas/memory.ts';
 import type { Message, MessageListQuery, ReportReason } from '../../schemas/messages.ts';
 import type { Dependencies } from '../dependencies.ts';
+
+const MAX_REPORT_COUNT = 200;
 
 export async function listMessages(
   { pool, clock }: Dependencies,
@@ -54,6 +56,7 @@ export async function listMessageFacts(
   };
 }
 
+/** Past MAX_REPORT_COUNT the oldest report is deleted, so that a new one is never refused. */
 export function reportMessage(
   { pool, clock }: Dependencies,
   userId: string,
@@ -69,5 +72,6 @@ export function reportMessage(
       );
     }
     await upsertMessageReport(transaction, userId, message, reason, clock.now());
+    await deleteOldestReports(transaction, userId, MAX_REPORT_COUNT);
   });
 }

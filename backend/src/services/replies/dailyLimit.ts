@@ -2,6 +2,7 @@ import type { Database } from '../../db/queries.ts';
 import { addMilliseconds, DAY_MS } from '../../domain/clock.ts';
 import { AppError } from '../../errors.ts';
 import { insertUsage, selectUsage } from '../../repositories/messageUsage.ts';
+import { isStorageLimitReached, MAX_STORED_MESSAGE_COUNT } from './storageLimit.ts';
 
 const DAILY_MESSAGE_LIMIT = 60;
 const DAILY_STORED_CRISIS_TURN_LIMIT = 60;
@@ -26,7 +27,7 @@ export async function consumeDailyMessage(
   now: Date,
 ): Promise<number> {
   const windowStart = getWindowStart(now);
-  const { sendCount, oldestSentAt } = await selectUsage(
+  const { sendCount, oldestSentAt, newestSentAt } = await selectUsage(
     transaction,
     userId,
     'message',
@@ -41,18 +42,30 @@ export async function consumeDailyMessage(
       },
     );
   }
+  if (await isStorageLimitReached(transaction, userId, newestSentAt, now)) {
+    throw new AppError(
+      'conversation_limit_reached',
+      `The conversations of a user can hold at most ${MAX_STORED_MESSAGE_COUNT} messages`,
+    );
+  }
   await insertUsage(transaction, userId, 'message', now);
   return DAILY_MESSAGE_LIMIT - sendCount - 1;
 }
 
-/** Crisis turns bypass the daily limit, so storing them has its own. Returns false past it. */
+/** Crisis turns bypass the daily limit and have their own. Returns false if one cannot be stored. */
 export async function consumeCrisisStorage(
   transaction: Database,
   userId: string,
   now: Date,
 ): Promise<boolean> {
-  const { sendCount } = await selectUsage(transaction, userId, 'crisis', getWindowStart(now));
+  const { sendCount, newestSentAt } = await selectUsage(
+    transaction,
+    userId,
+    'crisis',
+    getWindowStart(now),
+  );
   if (sendCount >= DAILY_STORED_CRISIS_TURN_LIMIT) return false;
+  if (await isStorageLimitReached(transaction, userId, newestSentAt, now)) return false;
   await insertUsage(transaction, userId, 'crisis', now);
   return true;
 }
