@@ -10,15 +10,19 @@ export function openRawConnection({ baseUrl, token }: ApiClient) {
   socket.on('error', () => socket.destroy());
   onTestFinished(() => void socket.destroy());
 
-  function writeSendRequest(conversationId: string) {
-    const body = JSON.stringify({ id: randomUUID(), text: 'Hello' });
+  function writeRequest(method: string, path: string, body = '') {
     const headerLines = [
-      `POST /conversations/${conversationId}/messages HTTP/1.1`,
+      `${method} ${path} HTTP/1.1`,
       `Host: ${hostname}`,
       `Authorization: Bearer ${token}`,
       `Content-Length: ${body.length}`,
     ];
     socket.write([...headerLines, '', body].join('\r\n'));
   }
-  return { socket, writeSendRequest };
+
+  function writeSendRequest(conversationId: string) {
+    const body = JSON.stringify({ id: randomUUID(), text: 'Hello' });
+    writeRequest('POST', `/conversations/${conversationId}/messages`, body);
+  }
+  return { socket, writeRequest, writeSendRequest };
 }
