@@ -30,7 +30,7 @@ export const ACCOUNT_SEQUENCES: SceneSequence[] = [
         async open({ app }) {
           await app.fillField('Current password', 'a wrong password');
           await app.fillField('New password', 'a new password');
-          await app.pressButton('Save');
+          await app.pressButtons('Save');
         },
         expectedText: /isn’t your current password/,
       },
@@ -49,9 +49,9 @@ export const ACCOUNT_SEQUENCES: SceneSequence[] = [
             ['/account/export'],
             ({ role }) => role === 'user' && { text: createLongText(250_000) },
           );
-          await app.pressButton('Back');
+          await app.pressButtons('Back');
           await app.openTab('Profile');
-          await app.pressButton('Export my data');
+          await app.pressButtons('Export my data');
         },
         expectedText: 'Share part 1',
       },
@@ -66,6 +66,15 @@ export const ACCOUNT_SEQUENCES: SceneSequence[] = [
         name: 'delete',
         open: pressButtons('Delete account'),
         expectedText: 'Delete your account?',
+      },
+      {
+        name: 'deleted',
+        async open({ app }) {
+          await app.pressButtons('Delete account');
+          await app.fillField('Type DELETE to confirm', 'DELETE');
+          await app.pressButtons('Delete account');
+        },
+        expectedText: 'Forgot password?',
       },
     ],
   },

@@ -16,7 +16,7 @@ export const AUTH_SEQUENCES: SceneSequence[] = [
         name: 'submitting',
         async open({ api, app }) {
           await api.stallRequests('/auth');
-          await app.pressButton('Sign in');
+          await app.pressButtons('Sign in');
         },
       },
       {
@@ -47,7 +47,7 @@ export const AUTH_SEQUENCES: SceneSequence[] = [
         name: 'code',
         async open({ app }) {
           await app.fillField('Email', 'name@example.com');
-          await app.pressButton('Send code');
+          await app.pressButtons('Send code');
         },
         expectedText: 'Check your email',
       },
@@ -56,7 +56,7 @@ export const AUTH_SEQUENCES: SceneSequence[] = [
         async open({ app }) {
           await app.fillField('Code', '123456');
           await app.fillField('New password', 'a new password');
-          await app.pressButton('Reset password');
+          await app.pressButtons('Reset password');
         },
         expectedText: /wrong or has expired/,
       },

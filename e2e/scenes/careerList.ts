@@ -30,7 +30,7 @@ export const CAREER_LIST_SEQUENCES: SceneSequence[] = [
       {
         name: 'filters',
         async open({ app }) {
-          await app.pressButton('Filters');
+          await app.pressButtons('Filters');
           await app.getControl('radio', '$60K+').click();
         },
         maxPageCount: 2,

@@ -39,7 +39,7 @@ export const COMPARISON_SEQUENCES: SceneSequence[] = [
       {
         name: 'picker-no-results',
         async open({ app }) {
-          await app.pressButton('Add a career');
+          await app.pressButtons('Add a career');
           await app.searchCareers('qqqq');
         },
         expectedText: 'No careers found',

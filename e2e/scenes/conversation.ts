@@ -19,9 +19,18 @@ export const CONVERSATION_SEQUENCES: SceneSequence[] = [
     scenes: [
       { name: 'empty', open: startConversation, expectedText: 'Try asking' },
       {
-        name: 'career-picker-empty',
+        name: 'career-picker',
         open: pressButtons('How well do I fit…'),
-        expectedText: 'Which career?',
+        expectedText: 'For you',
+      },
+      {
+        name: 'career-picker-error',
+        async open({ api, app }) {
+          await api.failRequests('/careers');
+          await app.pressButtons('How well do I fit…');
+          await app.searchCareers('nurse');
+        },
+        expectedText: 'Couldn’t load careers',
       },
       {
         name: 'salary-reply',
@@ -45,7 +54,7 @@ export const CONVERSATION_SEQUENCES: SceneSequence[] = [
         name: 'report-reply',
         async open({ app }) {
           await app.openContextMenu(app.getReply());
-          await app.pressButton('Report');
+          await app.pressButtons('Report');
         },
         expectedText: 'Report this reply',
       },
@@ -53,7 +62,7 @@ export const CONVERSATION_SEQUENCES: SceneSequence[] = [
         name: 'delete-reply',
         async open({ app }) {
           await app.openContextMenu(app.getReply());
-          await app.pressButton('Delete');
+          await app.pressButtons('Delete');
         },
         expectedText: 'Delete this reply?',
       },
@@ -91,7 +100,7 @@ export const CONVERSATION_SEQUENCES: SceneSequence[] = [
         async open({ api, app, model }) {
           await api.restoreResponses();
           model.stallReplies();
-          await app.pressButton('Retry');
+          await app.pressButtons('Retry');
           await app.getStreamingReply().waitFor();
         },
       },
@@ -111,16 +120,20 @@ export const CONVERSATION_SEQUENCES: SceneSequence[] = [
       {
         name: 'longest-message',
         open: ({ app }) => app.sendMessage(createLongText(2_000)),
-        expectedText: /demo reply/i,
+        expectedText: /^Remembered: /,
       },
       { name: 'longest-title', open: pressButtons('Chat options'), expectedText: 'Archive' },
       {
-        name: 'daily-limit',
-        async open({ app, page, user }) {
+        name: 'no-messages-left',
+        async open({ page, user }) {
           await exhaustDailyLimit(user);
           await page.reload();
-          await app.sendMessage('One more question');
         },
+        expectedText: 'No messages left today',
+      },
+      {
+        name: 'daily-limit',
+        open: ({ app }) => app.sendMessage('One more question'),
         expectedText: /^Daily limit reached/,
       },
     ],

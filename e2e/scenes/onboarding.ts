@@ -26,7 +26,7 @@ export const ONBOARDING_SEQUENCES: SceneSequence[] = [
       {
         name: 'region-no-results',
         async open({ app }) {
-          await app.pressButton('Where you live');
+          await app.pressButtons('Where you live');
           await app.getControl('searchbox', 'Search places').fill('zzz');
         },
         expectedText: 'No places found',
@@ -37,7 +37,7 @@ export const ONBOARDING_SEQUENCES: SceneSequence[] = [
       {
         name: 'add-job',
         async open({ app }) {
-          await app.pressButton('Add a job');
+          await app.pressButtons('Add a job');
           await app.fillField('Job title', 'nur');
         },
         expectedText: 'Registered nurse',
@@ -45,7 +45,7 @@ export const ONBOARDING_SEQUENCES: SceneSequence[] = [
       {
         name: 'work-full',
         async open({ app }) {
-          await app.pressButton('Add a job');
+          await app.pressButtons('Add a job');
           await app.fillField('Job title', 'Store manager');
           await app.fillField('Years', '15');
           await app.pressButtons('Save', 'Time for training');
@@ -58,7 +58,7 @@ export const ONBOARDING_SEQUENCES: SceneSequence[] = [
         name: 'error',
         async open({ api, app }) {
           await api.failRequests('/onboarding');
-          await app.pressButton('Finish');
+          await app.pressButtons('Finish');
         },
         expectedText: /went wrong/,
       },

@@ -25,7 +25,7 @@ export const PLAN_SEQUENCES: SceneSequence[] = [
         name: 'full',
         async open({ app, page }) {
           await page.goto('/');
-          await app.pressButton(/^Open plan/);
+          await app.pressButtons(/^Open plan/);
         },
         expectedText: 'Check in with Flo',
         maxPageCount: 4,
@@ -43,7 +43,7 @@ export const PLAN_SEQUENCES: SceneSequence[] = [
       {
         name: 'discard-step',
         async open({ app }) {
-          await app.pressButton('Add a step');
+          await app.pressButtons('Add a step');
           await app.fillField('Step', createLongText(212));
           await app.pressBackdrop();
         },

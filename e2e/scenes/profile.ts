@@ -29,6 +29,11 @@ export const PROFILE_SEQUENCES: SceneSequence[] = [
         open: pressButtons(/^loves teaching/, 'Delete'),
         expectedText: 'Delete that message too',
       },
+      {
+        name: 'edit-salary',
+        open: pressButtons(/^earn at least/),
+        expectedText: 'What salary do you need?',
+      },
       OFFLINE_SCENE,
       {
         name: 'edit-fact-offline',
@@ -74,9 +79,9 @@ export const PROFILE_SEQUENCES: SceneSequence[] = [
       {
         name: 'memory-full',
         async open({ app }) {
-          await app.pressButton('Add to memory');
+          await app.pressButtons('Add to memory');
           await app.fillField('What to remember', 'loves hiking');
-          await app.pressButton('Save');
+          await app.pressButtons('Save');
         },
         expectedText: /^Memory is full/,
       },

@@ -42,7 +42,7 @@ export const QUIZ_SEQUENCES: SceneSequence[] = [
         name: 'result',
         async open({ api, app }) {
           await api.restoreResponses();
-          await app.pressButton('Retry');
+          await app.pressButtons('Retry');
         },
         expectedText: 'Careers that match',
         maxPageCount: 4,
@@ -50,9 +50,9 @@ export const QUIZ_SEQUENCES: SceneSequence[] = [
       {
         name: 'result-in-profile',
         async open({ app }) {
-          await app.pressButton('Done');
+          await app.pressButtons('Done');
           await app.openTab('Profile');
-          await app.pressButton(/From the quiz/);
+          await app.pressButtons(/From the quiz/);
         },
         expectedText: 'Your quiz result',
       },

@@ -19,9 +19,9 @@ export function createLongText(length: number, prefix = '') {
 }
 
 /** For `patchResponses`. Gives a career Ohio salaries, which only an imported catalog has. */
-export function getStateSalaryChanges({ salaryLow, salaryMedian, salaryHigh, region }) {
+export function getStateSalaryChanges({ salaryLow, salaryMedian, salaryHigh, title }) {
   return (
-    Boolean(salaryMedian && region) && {
+    Boolean(salaryMedian && title) && {
       region: 'US-OH',
       requestedRegion: 'US-OH',
       availableRegions: ['US-CA', 'US-DC', 'US-NY', 'US-OH', 'US-TX'],

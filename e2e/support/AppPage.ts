@@ -44,8 +44,12 @@ export class AppPage {
     return this.getButton(name).first().click();
   }
 
+  /** Lets each sheet finish opening: using it while it is off screen would scroll it out of position. */
   async pressButtons(...names: Name[]) {
-    for (const name of names) await this.pressButton(name);
+    for (const name of names) {
+      await this.pressButton(name);
+      await waitUntilStable(this.page);
+    }
   }
 
   /** Long-presses `target` until its sheet opens. */
@@ -54,6 +58,7 @@ export class AppPage {
     await this.page.mouse.down();
     await expect(this.page.getByRole('dialog')).toBeVisible();
     await this.page.mouse.up();
+    await waitUntilStable(this.page);
   }
 
   /** Discards any unsaved changes. */

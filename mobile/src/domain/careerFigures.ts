@@ -2,7 +2,13 @@ import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
-import type { CareerProfile, CareerSummary, SalaryPeriod, SalaryRange } from '../generated/api';
+import type {
+  CareerProfile,
+  CareerSummary,
+  Region,
+  SalaryPeriod,
+  SalaryRange,
+} from '../generated/api';
 import { EDUCATION_LABELS } from './careerLabels';
 import { formatRegionSuffix, getRegionName, isUsState } from './regions';
 import { formatDollars, formatSalary, formatThousands, SALARY_PERIOD_LABELS } from './salary';
@@ -18,6 +24,12 @@ export function isDataStale(dataAsOf: string, now: Date): boolean {
 export function formatCareerSubtitle(career: CareerSummary): string {
   const salary = formatSalary(career, { isCompact: true }) + formatRegionSuffix(career.region);
   return `${salary} · ${EDUCATION_LABELS[career.educationLevel].short}`;
+}
+
+/** "median (OH)". A national figure says "(US)" when the user has another region. */
+export function formatMedianLabel(salaryRegion: Region, userRegion: Region | null): string {
+  const isNationalFallback = salaryRegion === 'US' && (userRegion ?? 'US') !== 'US';
+  return `median${isNationalFallback ? ' (US)' : formatRegionSuffix(salaryRegion)}`;
 }
 
 /** "$67K–$105K", "$14.20–$98.00" or, with a top-coded figure, "$90K–$239K+". */
@@ -61,7 +73,7 @@ function describeRegionFallback({ region, requestedRegion }: CareerProfile): str
   if (region === requestedRegion) return null;
   return isUsState(requestedRegion)
     ? `There are no ${getRegionName(requestedRegion)} figures for this career, so these are for the whole US.`
-    : 'These figures are for the US. Pay where you live may differ.';
+    : 'These figures are for the US. Salaries where you live may differ.';
 }
 
 /** The ways in which the salary figures differ from what a reader would assume. */
@@ -73,6 +85,6 @@ export function listSalaryNotes(profile: CareerProfile): string[] {
       ? 'Pay is hourly, because this work is rarely full-time all year.'
       : null,
     blsGroupTitle &&
-      `Pay, growth, openings and education are for the wider group “${blsGroupTitle}”.`,
+      `Salary, growth, openings and education are for the wider group “${blsGroupTitle}”.`,
   ].filter((note) => note !== null);
 }

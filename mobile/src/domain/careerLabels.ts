@@ -43,7 +43,7 @@ export const OUTLOOK_LABELS: Record<GrowthOutlook, string> = {
 
 export const SORT_LABELS: Record<CareerSort, string> = {
   relevance: 'Best match',
-  salary: 'Highest pay',
+  salary: 'Highest salary',
   growth: 'Fastest growth',
   openings: 'Most openings',
   title: 'A to Z',
@@ -57,4 +57,4 @@ export const AI_EXPOSURE_LABELS: Record<AiExposure, string> = {
 };
 
 export const AI_EXPOSURE_CAVEAT =
-  'AI exposure is a relative ranking of careers by the U.S. Bureau of Labor Statistics. It does not imply job loss or any effect on pay.';
+  'AI exposure ranks careers by how much of the work AI could help with or do. It comes from the U.S. Bureau of Labor Statistics and does not imply job loss or lower salaries.';

@@ -32,7 +32,7 @@ export const ATTRIBUTE_DETAILS: Record<FactAttribute, AttributeDetails> = {
     title: 'How far did you study?',
   },
   currentJobTitle: { category: 'experience', label: 'Current job', title: 'What do you do now?' },
-  minSalary: { category: 'goals', label: 'Minimum salary', title: 'What pay do you need?' },
+  minSalary: { category: 'goals', label: 'Minimum salary', title: 'What salary do you need?' },
   maxTrainingMonths: {
     category: 'goals',
     label: 'Time for training',

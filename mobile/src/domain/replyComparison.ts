@@ -20,7 +20,7 @@ export function buildReplyComparison(
   if (ids.length < 2) return null;
 
   const careerIds = ids.slice(0, MAX_COMPARED_CAREER_COUNT);
-  if (hasCurrentRole) return { label: 'Compare with your role', careerIds };
+  if (hasCurrentRole) return { label: 'Compare with your job', careerIds };
   const isTruncated = careerIds.length < ids.length;
   return { label: isTruncated ? `Compare the first ${careerIds.length}` : 'Compare', careerIds };
 }

@@ -1,6 +1,4 @@
-import type { CareerSummary, MemoryFact, Region } from '../generated/api';
-import { formatRegionSuffix } from './regions';
-import { formatSalary } from './salary';
+import type { MemoryFact } from '../generated/api';
 
 /** About two lines of the toast. */
 const MAX_FACT_LIST_LENGTH = 48;
@@ -15,13 +13,6 @@ export function formatSavedFacts(facts: MemoryFact[]): string {
   const omittedCount = texts.length - listedTexts.length;
   const suffix = omittedCount > 0 ? ` and ${omittedCount} more` : '';
   return `Remembered: ${listedTexts.join(', ')}${suffix}`;
-}
-
-/** "$83K median (OH)". A national figure says "(US)" when the user has another region. */
-export function formatMedianSalary(career: CareerSummary, userRegion: Region | null): string {
-  const salary = formatSalary(career, { isCompact: true });
-  const isNationalFallback = career.region === 'US' && (userRegion ?? 'US') !== 'US';
-  return `${salary} median${isNationalFallback ? ' (US)' : formatRegionSuffix(career.region)}`;
 }
 
 export function formatFitBasis(factCount: number): string {

@@ -15,6 +15,9 @@ export const typeScale = {
 };
 export type TextVariant = keyof typeof typeScale;
 
+/** Longer text takes the `title` variant instead of `display`. */
+export const MAX_DISPLAY_TEXT_LENGTH = 40;
+
 /** Upper bounds on the system text size, as `maxFontSizeMultiplier` values. */
 export const maxFontScale = {
   body: 2,

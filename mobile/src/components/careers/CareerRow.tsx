@@ -7,6 +7,9 @@ import { IconTile, ListRow, Text, useIsCompact, type ListRowProps } from '../ui'
 import { CATEGORY_STYLES } from './categoryStyles';
 import { OutlookTag } from './OutlookTag';
 
+/** A longer title needs the width that the outlook tag would take. */
+const MAX_SHORT_TITLE_LENGTH = 32;
+
 interface CareerRowProps extends Omit<ListRowProps, 'title'> {
   career: CareerSummary;
 }
@@ -19,14 +22,14 @@ export function CareerRow({
   children,
   ...rowProps
 }: CareerRowProps): ReactElement {
-  const isCompact = useIsCompact();
+  const isStacked = useIsCompact() || career.title.length > MAX_SHORT_TITLE_LENGTH;
   const outlookTag = trailing ? null : <OutlookTag outlook={career.growthOutlook} />;
   // The state code makes the salary line too long to share its width with the tag.
-  const isTagBesideTitle = outlookTag !== null && !isCompact && isUsState(career.region);
+  const isTagBesideTitle = outlookTag !== null && !isStacked && isUsState(career.region);
   return (
     <ListRow
       leading={<IconTile {...CATEGORY_STYLES[career.category]} />}
-      trailing={trailing ?? (isCompact || isTagBesideTitle ? null : outlookTag)}
+      trailing={trailing ?? (isStacked || isTagBesideTitle ? null : outlookTag)}
       {...rowProps}
     >
       <View className="flex-row items-start gap-2">
@@ -39,7 +42,7 @@ export function CareerRow({
         {subtitle}
       </Text>
       {children}
-      {isCompact && outlookTag && <View className="mt-1 flex-row">{outlookTag}</View>}
+      {isStacked && outlookTag && <View className="mt-1 flex-row">{outlookTag}</View>}
     </ListRow>
   );
 }

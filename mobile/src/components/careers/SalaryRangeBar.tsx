@@ -24,7 +24,7 @@ export function SalaryRangeBar({
         />
       </View>
       <View
-        className="absolute -ml-0.5 h-5 w-1 rounded-full bg-primary"
+        className="absolute -ml-[3px] h-5 w-1.5 rounded-full border border-surface bg-primary"
         style={{ left: `${median}%` }}
       />
     </View>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatFitBasis } from '../../domain/replyLabels';
 import type { CareerSuggestion, CareerSummary, FitBreakdown } from '../../generated/api';
+import { MAX_DISPLAY_TEXT_LENGTH } from '../../theme/typography';
 import { Button, Card, Icon, Text, Touchable, useIsCompact } from '../ui';
 import { BrokenLimits } from './BrokenLimits';
 import { FitFactorRow } from './FitFactorRow';
@@ -26,13 +27,13 @@ export function FitCard({
   onAddFact,
   onMakePlan,
 }: FitCardProps): ReactElement {
-  const isCompact = useIsCompact();
+  const isHeaderLarge = !useIsCompact() && suggestion.title.length <= MAX_DISPLAY_TEXT_LENGTH;
   const { career, brokenLimits } = suggestion;
   return (
     <View className="gap-3">
       <Card className="gap-3.5">
         <Touchable feedback="opacity" onPress={() => onOpen()}>
-          <SuggestionHeader suggestion={suggestion} isLarge={!isCompact} />
+          <SuggestionHeader suggestion={suggestion} isLarge={isHeaderLarge} />
         </Touchable>
         {factors.map((factor) => (
           <FitFactorRow key={factor.name} factor={factor} onAddFact={onAddFact} />

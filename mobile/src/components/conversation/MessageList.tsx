@@ -2,7 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { MessageRow } from '../../domain/messageRows';
+import { isCrisisReply, type MessageRow } from '../../domain/messageRows';
 import { shadows, sizes } from '../../theme/layout';
 import { Icon, ScreenList, Touchable } from '../ui';
 import { useMessageScroll } from './useMessageScroll';
@@ -13,12 +13,12 @@ const CONTENT_STYLE = { paddingHorizontal: sizes.gutter, paddingBottom: sizes.fa
 const SCROLL_EVENT_INTERVAL_MS = 16;
 const MAX_SHORT_QUESTION_LENGTH = 200;
 
-/** The list opens at the last question, or at its reply when the question would fill the screen. */
+/** The list opens at the last question, unless that would hide its reply or a help line. */
 function getInitialIndex(rows: MessageRow[]): number {
   const row = rows.at(-2);
   const isShortQuestion =
     row?.type === 'userMessage' && row.text.length <= MAX_SHORT_QUESTION_LENGTH;
-  return rows.length - (isShortQuestion ? 2 : 1);
+  return rows.length - (isShortQuestion && !isCrisisReply(rows.at(-1)) ? 2 : 1);
 }
 
 interface MessageListProps {

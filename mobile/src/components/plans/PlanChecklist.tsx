@@ -1,9 +1,19 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { groupSteps } from '../../domain/plans';
 import type { PlanStep } from '../../generated/api';
-import { Icon, joinClasses, ListGroup, SectionHeader, Text, Touchable } from '../ui';
+import {
+  Button,
+  EmptyState,
+  Icon,
+  joinClasses,
+  ListGroup,
+  SectionHeader,
+  Text,
+  Touchable,
+} from '../ui';
 import { PlanStepRow } from './PlanStepRow';
 
 interface PlanChecklistProps {
@@ -21,6 +31,16 @@ export function PlanChecklist({
   onEditStep,
   onAddStep,
 }: PlanChecklistProps): ReactElement {
+  if (steps.length === 0) {
+    return (
+      <EmptyState
+        icon={ListChecks}
+        title="No steps yet"
+        message="Start with one small thing you can do this week."
+        action={<Button label="Add a step" isDisabled={isDisabled} onPress={onAddStep} />}
+      />
+    );
+  }
   return (
     <>
       {groupSteps(steps).map((group) => (

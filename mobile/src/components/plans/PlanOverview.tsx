@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { countDoneSteps, isPlanFinished } from '../../domain/plans';
 import type { Plan } from '../../generated/api';
+import { MAX_DISPLAY_TEXT_LENGTH } from '../../theme/typography';
 import { Card, Icon, ProgressBar, Text } from '../ui';
-
-const MAX_DISPLAY_TITLE_LENGTH = 40;
 
 /** A plan's title and progress. */
 export function PlanOverview({ plan }: { plan: Plan }): ReactElement {
@@ -15,15 +14,11 @@ export function PlanOverview({ plan }: { plan: Plan }): ReactElement {
     <View className="gap-4">
       <Text
         role="heading"
-        variant={plan.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+        variant={plan.title.length > MAX_DISPLAY_TEXT_LENGTH ? 'title' : 'display'}
       >
         {plan.title}
       </Text>
-      {stepCount === 0 ? (
-        <Text color="secondary">
-          No steps yet. Start with one small thing you can do this week.
-        </Text>
-      ) : (
+      {stepCount > 0 && (
         <View className="flex-row items-center gap-3">
           <ProgressBar label="Plan progress" value={doneCount} max={stepCount} className="flex-1" />
           <Text variant="small" weight="medium" color="secondary">

@@ -28,7 +28,7 @@ export function AccountRow({ account, onPress }: AccountRowProps): ReactElement 
       </View>
       <View className="flex-1">
         <Text variant="heading">{title}</Text>
-        <Text variant="small" color="secondary">
+        <Text variant="small" color="secondary" numberOfLines={1} ellipsizeMode="middle">
           {email}
         </Text>
       </View>

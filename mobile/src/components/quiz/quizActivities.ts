@@ -5,13 +5,13 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import Camera from 'lucide-react-native/icons/camera';
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Clock from 'lucide-react-native/icons/clock';
-import Database from 'lucide-react-native/icons/database';
 import Feather from 'lucide-react-native/icons/feather';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Globe from 'lucide-react-native/icons/globe';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Hammer from 'lucide-react-native/icons/hammer';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Landmark from 'lucide-react-native/icons/landmark';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -69,5 +69,5 @@ export const QUIZ_ACTIVITIES: QuizActivity[] = [
   { type: 'investigative', icon: Bone, text: 'Work out the age of a fossil' },
   { type: 'enterprising', icon: Trophy, text: 'Talk a big brand into backing your team' },
   { type: 'artistic', icon: ChefHat, text: 'Dream up a dish nobody has tasted' },
-  { type: 'conventional', icon: Database, text: 'Label and log a museum’s collection' },
+  { type: 'conventional', icon: Landmark, text: 'Label and log a museum’s collection' },
 ];

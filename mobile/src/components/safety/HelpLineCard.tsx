@@ -59,11 +59,12 @@ function NationalContent({
         title={name}
         subtitle={`${isFree ? 'Free, confidential' : 'Confidential'}, any hour in ${countryName}`}
       />
-      <View className="flex-row flex-wrap gap-2.5">
+      <View className="flex-row flex-wrap gap-2">
         <Button
           label={callLink.label}
           icon={Phone}
           variant="teal"
+          size="dense"
           className="max-w-full grow"
           onPress={() => onOpenLink(callLink)}
         />
@@ -71,6 +72,7 @@ function NationalContent({
           label={textLink.label}
           icon={MessageSquare}
           variant="surface"
+          size="dense"
           className="max-w-full grow"
           onPress={() => onOpenLink(textLink)}
         />

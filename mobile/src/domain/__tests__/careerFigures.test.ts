@@ -1,6 +1,7 @@
 import { buildCareerProfile, buildSalaryRange } from '../../../test/fixtures';
 import {
   formatGrowth,
+  formatMedianLabel,
   formatOpenings,
   formatSalaryCitation,
   formatSalaryDifference,
@@ -71,4 +72,13 @@ test.each([
   ['the figures of a group', { blsGroupTitle: 'Nurses' }, 'wider group “Nurses”'],
 ])('has a note for %s', (_, fields, expected) => {
   expect(listSalaryNotes(buildCareerProfile(fields))).toEqual([expect.stringContaining(expected)]);
+});
+
+test.each([
+  ['US', null, 'median'],
+  ['US-OH', 'US-OH', 'median (OH)'],
+  ['US', 'US-OH', 'median (US)'],
+  ['US', 'GB', 'median (US)'],
+] as const)('labels a %s salary for a user in %s as %s', (salaryRegion, userRegion, expected) => {
+  expect(formatMedianLabel(salaryRegion, userRegion)).toBe(expected);
 });

@@ -32,7 +32,7 @@ const TOPICS = [
     icon: Bot,
     tint: 'lime',
     title: 'What the AI sees',
-    text: 'To write a reply, we send your recent messages, what Metier remembers and any plan you’re discussing to an AI model service. It may not train on them, and we don’t send it your account email. No one else gets your data.',
+    text: 'To write a reply, we send your recent messages, what Metier remembers and any plan you’re discussing to an AI model service. It isn’t allowed to train on them, and we don’t send it your account email. No one else gets your data.',
   },
   {
     icon: EyeOff,
@@ -87,7 +87,7 @@ export function PrivacyScreen(): ReactElement {
         <ListGroup>
           <ListRow
             title="U.S. Bureau of Labor Statistics"
-            subtitle="Pay, growth and openings come from its Occupational Employment and Wage Statistics and Employment Projections programs."
+            subtitle="Salaries, growth and openings come from its Occupational Employment and Wage Statistics and Employment Projections programs."
           />
           <ListRow
             title="O*NET® database"

@@ -62,7 +62,7 @@ export function ResetCodeStep({ email, onBack }: ResetCodeStepProps): ReactEleme
     >
       <PageIntro
         title="Check your email"
-        description={`If ${email} has an account, a ${CODE_LENGTH}-digit code is on its way.`}
+        description={`A ${CODE_LENGTH}-digit code is on its way to ${email}, if it has an account.`}
       />
       <View className="gap-3">
         <FormTextField

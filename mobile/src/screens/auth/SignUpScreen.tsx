@@ -73,7 +73,7 @@ export function SignUpScreen(): ReactElement {
       <Controller
         control={form.control}
         name="hasAgreed"
-        rules={{ required: 'Check the agreement to create your account.' }}
+        rules={{ required: 'Confirm your age and agreement above.' }}
         render={({ field }) => (
           <ListGroup className="mt-5">
             <CheckboxRow isChecked={field.value} onChange={field.onChange}>

@@ -2,7 +2,6 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { CareerRow } from '../../components/careers/CareerRow';
-import { SectionStatus } from '../../components/careers/SectionStatus';
 import {
   ListGroupItem,
   NextPageStatus,
@@ -15,6 +14,7 @@ import { useCareers } from '../../queries/careers';
 import { loadNextPage } from '../../queries/pagination';
 import { useRecommendations } from '../../queries/recommendations';
 import { useSavedCareers } from '../../queries/savedCareers';
+import { SectionStatus } from '../shared/SectionStatus';
 import { openCareer } from './careerNavigation';
 import { ForYouSection } from './ForYouSection';
 import { SavedCareersHeader } from './SavedCareersHeader';

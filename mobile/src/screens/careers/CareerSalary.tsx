@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { SalaryCard } from '../../components/careers/detail/SalaryCard';
 import { SalaryNotes } from '../../components/careers/detail/SalaryNotes';
 import { RegionPickerSheet } from '../../components/careers/RegionPickerSheet';
-import { SectionStatus } from '../../components/careers/SectionStatus';
 import { Chip, Tag, Text } from '../../components/ui';
 import { isCareerProfile } from '../../domain/careerProfiles';
 import { getRegionName } from '../../domain/regions';
@@ -12,6 +11,7 @@ import type { CareerSummary, Region } from '../../generated/api';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSheets } from '../../hooks/useSheets';
 import { useCareer } from '../../queries/careers';
+import { SectionStatus } from '../shared/SectionStatus';
 
 /** The salary card and its state picker. The figures on show stay until those of another state load. */
 export function CareerSalary({ career }: { career: CareerSummary }): ReactElement {
@@ -25,7 +25,7 @@ export function CareerSalary({ career }: { career: CareerSummary }): ReactElemen
   const regionName = getRegionName(shownCareer.region);
 
   function renderRegionStatus(region: Region): ReactElement {
-    const subject = `pay for ${getRegionName(region)}`;
+    const subject = `salaries for ${getRegionName(region)}`;
     return (
       <SectionStatus
         query={{
@@ -70,7 +70,7 @@ export function CareerSalary({ career }: { career: CareerSummary }): ReactElemen
       </SalaryCard>
       <RegionPickerSheet
         {...getSheetProps('region')}
-        title="Show pay for"
+        title="Show salaries for"
         regions={['US', ...states]}
         selectedRegion={shownCareer.region}
         onSelect={setSelectedRegion}

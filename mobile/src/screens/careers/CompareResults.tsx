@@ -5,7 +5,6 @@ import { ComparisonSkeleton } from '../../components/careers/compare/ComparisonS
 import { ComparisonTable } from '../../components/careers/compare/ComparisonTable';
 import { StickyColumnTitles } from '../../components/careers/compare/StickyColumnTitles';
 import { useScrollTracking } from '../../components/careers/ScrollFade';
-import { SectionStatus } from '../../components/careers/SectionStatus';
 import { QueryStatus, ScreenScrollView } from '../../components/ui';
 import { MIN_COMPARED_CAREER_COUNT } from '../../domain/comparison';
 import { buildFitRequest } from '../../domain/messageRequests';
@@ -13,6 +12,7 @@ import type { CareerSummary } from '../../generated/api';
 import type { Comparison } from '../../hooks/useComparison';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStartConversation } from '../../hooks/useStartConversation';
+import { SectionStatus } from '../shared/SectionStatus';
 
 interface CompareResultsProps extends Pick<Comparison, 'careers' | 'profilesQuery'> {
   onOpenMenu: (career: CareerSummary) => void;

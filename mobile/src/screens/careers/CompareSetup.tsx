@@ -41,7 +41,7 @@ export function CompareSetup({ career, onAdd, onOpenMenu }: CompareSetupProps): 
         {career ? 'Add one more career' : 'Pick two or three careers'}
       </Text>
       <Text color="secondary" className="mt-1">
-        See their pay, growth, education and your fit side by side.
+        See their salary, growth, education and your fit side by side.
       </Text>
       {career && (
         <ListGroup className="mt-4">

@@ -1,14 +1,10 @@
 import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { BlockingLimitsCard } from '../../components/careers/browse/BlockingLimitsCard';
 import { RecommendationCard } from '../../components/careers/browse/RecommendationCard';
 import {
-  IconTile,
   ListGroup,
-  ListRow,
   QueryStatus,
   ScreenList,
   Skeleton,
@@ -18,9 +14,10 @@ import {
 } from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useVisibleRecommendations } from '../../hooks/useVisibleRecommendations';
-import { useMemoryFacts } from '../../queries/memory';
+import { useAccount } from '../../queries/account';
+import { QuizRow } from '../quiz/QuizRow';
+import { CareerCardActions } from '../shared/CareerCardActions';
 import { openCareer } from './careerNavigation';
-import { SaveCareerButton } from './SaveCareerButton';
 
 const SKELETON = (
   <Skeleton className="gap-3">
@@ -30,26 +27,10 @@ const SKELETON = (
   </Skeleton>
 );
 
-function QuizRow(): ReactElement {
-  const hasQuizResult = useMemoryFacts().data?.some(
-    ({ attribute }) => attribute === 'interestScores',
-  );
-  return (
-    <ListGroup>
-      <ListRow
-        leading={<IconTile icon={Sparkles} />}
-        title={hasQuizResult ? 'Retake the interest quiz' : 'Take the interest quiz'}
-        subtitle="About 3 minutes"
-        trailingIcon={ChevronRight}
-        onPress={() => router.navigate('/quiz')}
-      />
-    </ListGroup>
-  );
-}
-
 export function ForYouScreen(): ReactElement {
   const isOnline = useIsOnline();
   const { recommendations, recommendationsQuery, rejectCareer } = useVisibleRecommendations();
+  const userRegion = useAccount().data?.region ?? null;
   const { data } = recommendationsQuery;
   return (
     <StackScreen title="For you" isOffline={!isOnline}>
@@ -78,7 +59,9 @@ export function ForYouScreen(): ReactElement {
                       : 'We don’t know you yet, so these are careers with good prospects for anyone.'}
                   </Text>
                 )}
-                <QuizRow />
+                <ListGroup>
+                  <QuizRow />
+                </ListGroup>
               </View>
             )}
           </>
@@ -87,10 +70,9 @@ export function ForYouScreen(): ReactElement {
           <View className="pt-3">
             <RecommendationCard
               recommendation={item}
-              saveButton={<SaveCareerButton career={item.career} variant="plain" />}
-              onPress={() => openCareer(item.career.id)}
-              onReject={() => rejectCareer(item.career)}
-              isRejectDisabled={!isOnline}
+              userRegion={userRegion}
+              onOpen={() => openCareer(item.career.id)}
+              actions={<CareerCardActions career={item.career} onReject={rejectCareer} />}
             />
           </View>
         )}

@@ -5,13 +5,14 @@ import { ScrollView } from 'react-native';
 import { BlockingLimitsCard } from '../../components/careers/browse/BlockingLimitsCard';
 import { CarouselCard } from '../../components/careers/browse/CarouselCard';
 import { CATEGORY_STYLES } from '../../components/careers/categoryStyles';
-import { SectionStatus } from '../../components/careers/SectionStatus';
 import { SectionHeader, Skeleton, SkeletonBlock, TextButton } from '../../components/ui';
-import { formatRegionSuffix } from '../../domain/regions';
+import { formatMedianLabel } from '../../domain/careerFigures';
 import { formatSalary } from '../../domain/salary';
-import type { Recommendation } from '../../generated/api';
+import type { Recommendation, Region } from '../../generated/api';
 import { useVisibleRecommendations } from '../../hooks/useVisibleRecommendations';
+import { useAccount } from '../../queries/account';
 import { getTintColors } from '../../theme/colors';
+import { SectionStatus } from '../shared/SectionStatus';
 import { openCareer } from './careerNavigation';
 import { SaveCareerButton } from './SaveCareerButton';
 
@@ -25,7 +26,7 @@ const SKELETON = (
   </Skeleton>
 );
 
-function renderCard({ career, reasons }: Recommendation): ReactElement {
+function renderCard({ career, reasons }: Recommendation, userRegion: Region | null): ReactElement {
   const { icon, tint } = CATEGORY_STYLES[career.category];
   return (
     <CarouselCard
@@ -35,7 +36,7 @@ function renderCard({ career, reasons }: Recommendation): ReactElement {
       title={career.title}
       description={reasons.slice(0, MAX_CARD_REASON_COUNT).join(' · ')}
       figure={formatSalary(career, { isCompact: true })}
-      figureLabel={`median${formatRegionSuffix(career.region)}`}
+      figureLabel={formatMedianLabel(career.region, userRegion)}
       onPress={() => openCareer(career.id)}
       action={
         <SaveCareerButton career={career} variant="plain" color={getTintColors(tint).foreground} />
@@ -46,6 +47,7 @@ function renderCard({ career, reasons }: Recommendation): ReactElement {
 
 export function ForYouSection(): ReactElement {
   const { recommendations, recommendationsQuery } = useVisibleRecommendations();
+  const userRegion = useAccount().data?.region ?? null;
   const { data } = recommendationsQuery;
   return (
     <>
@@ -84,7 +86,7 @@ export function ForYouSection(): ReactElement {
               onPress={() => router.navigate('/quiz')}
             />
           )}
-          {recommendations.slice(0, MAX_CARD_COUNT).map(renderCard)}
+          {recommendations.slice(0, MAX_CARD_COUNT).map((item) => renderCard(item, userRegion))}
         </ScrollView>
       )}
     </>

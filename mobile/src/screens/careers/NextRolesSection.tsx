@@ -21,7 +21,7 @@ export function NextRolesSection({ profile }: { profile: CareerProfile }): React
 
   return (
     <>
-      <SectionHeader title="Where it can lead" subtitle="With the change in US median pay" />
+      <SectionHeader title="Where it can lead" subtitle="With the change in US median salary" />
       <ListGroup>
         {profile.nextRoles.map((nextRole) => (
           <NextRoleRow
@@ -45,7 +45,7 @@ export function NextRolesSection({ profile }: { profile: CareerProfile }): React
       />
       <CareerChoiceSheet
         {...getSheetProps('choice')}
-        description={`Choose one or two roles to see beside ${profile.title}.`}
+        description={`Choose one or two careers to see beside ${profile.title}.`}
         careers={careers}
         minCount={MIN_COMPARED_CAREER_COUNT - 1}
         maxCount={MAX_COMPARED_ROLE_COUNT}

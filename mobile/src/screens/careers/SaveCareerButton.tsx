@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { IconButton, playHaptic } from '../../components/ui';
 import type { CareerSummary } from '../../generated/api';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useIsCareerSaved, useSetCareerSaved } from '../../queries/savedCareers';
-import { showErrorToast } from '../../services/toast';
 import type { ColorName } from '../../theme/colors';
+import { useSavedCareerToggle } from '../shared/useSavedCareerToggle';
 
 interface SaveCareerButtonProps {
   career: CareerSummary;
@@ -16,20 +15,18 @@ interface SaveCareerButtonProps {
 
 export function SaveCareerButton({ career, variant, color }: SaveCareerButtonProps): ReactElement {
   const isOnline = useIsOnline();
-  const isSaved = useIsCareerSaved(career.id);
-  const setCareerSaved = useSetCareerSaved();
-  const action = isSaved ? 'Remove from saved' : 'Save';
+  const { isSaved, actionLabel, toggleSaved } = useSavedCareerToggle(career);
   return (
     <IconButton
       icon={Bookmark}
-      label={variant === 'plain' ? `${action}: ${career.title}` : action}
+      label={variant === 'plain' ? `${actionLabel}: ${career.title}` : actionLabel}
       variant={variant}
       color={color}
       isFilled={isSaved}
       isDisabled={!isOnline}
       onPress={() => {
         playHaptic('selection');
-        setCareerSaved.mutateAsync({ career, isSaved: !isSaved }).catch(showErrorToast);
+        toggleSaved();
       }}
     />
   );

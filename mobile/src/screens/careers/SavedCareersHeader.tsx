@@ -1,11 +1,11 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactElement } from 'react';
 import { CareerChoiceSheet } from '../../components/careers/CareerChoiceSheet';
-import { SectionStatus } from '../../components/careers/SectionStatus';
 import { ListGroup, ListRow, ListSkeleton, SectionHeader, TextButton } from '../../components/ui';
 import { MAX_COMPARED_CAREER_COUNT, MIN_COMPARED_CAREER_COUNT } from '../../domain/comparison';
 import { useSheets } from '../../hooks/useSheets';
 import { useSavedCareers } from '../../queries/savedCareers';
+import { SectionStatus } from '../shared/SectionStatus';
 import { openComparison } from './careerNavigation';
 
 /** The heading of the saved careers, with Compare, and their loading, error and empty states. */

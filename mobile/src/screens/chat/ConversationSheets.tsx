@@ -40,7 +40,7 @@ export function ConversationSheets({
       <ConfirmSheet
         {...getSheetProps('delete')}
         title="Delete this chat?"
-        message={`“${title}” will be deleted, along with the facts Metier remembered from it. This can’t be undone.`}
+        message={`“${title}” will be deleted, along with anything Metier remembered from it. This can’t be undone.`}
         confirmLabel="Delete chat"
         isDestructive
         onConfirm={confirmDeletion}

@@ -7,11 +7,9 @@ import { Button } from '../../components/ui';
 import { buildPlanRequest } from '../../domain/messageRequests';
 import { buildReplyComparison } from '../../domain/replyComparison';
 import type { CareerSuggestion, Message } from '../../generated/api';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRejectCareer } from '../../hooks/useRejectCareer';
 import { useAccount } from '../../queries/account';
-import { useSavedCareers, useSetCareerSaved } from '../../queries/savedCareers';
-import { showErrorToast } from '../../services/toast';
+import { CareerCardActions } from '../shared/CareerCardActions';
 import { useConversationContext } from './conversationContext';
 
 function openSuggestion({ careerId, title }: CareerSuggestion): void {
@@ -21,16 +19,12 @@ function openSuggestion({ careerId, title }: CareerSuggestion): void {
 
 export function ReplySuggestions({ message }: { message: Message }): ReactElement {
   const { canSend, sendMessage, appendToDraft } = useConversationContext();
-  const isOnline = useIsOnline();
-  const savedCareers = useSavedCareers().data ?? [];
-  const setCareerSaved = useSetCareerSaved();
   const { rejectCareer, rejectedCareerIds } = useRejectCareer();
   const account = useAccount().data;
   const comparison = buildReplyComparison(message, account?.currentCareer?.id, rejectedCareerIds);
 
   function renderCard(suggestion: CareerSuggestion): ReactElement {
-    const { careerId, title, breakdown } = suggestion;
-    const isSaved = savedCareers.some((savedCareer) => savedCareer.careerId === careerId);
+    const { career, careerId, title, breakdown } = suggestion;
     return breakdown ? (
       <FitCard
         key={careerId ?? title}
@@ -46,14 +40,16 @@ export function ReplySuggestions({ message }: { message: Message }): ReactElemen
         key={careerId ?? title}
         suggestion={suggestion}
         userRegion={account?.region ?? null}
-        isSaved={isSaved}
-        isRejected={careerId !== null && rejectedCareerIds.has(careerId)}
-        isOnline={isOnline}
         onOpen={() => openSuggestion(suggestion)}
-        onToggleSaved={(career) =>
-          void setCareerSaved.mutateAsync({ career, isSaved: !isSaved }).catch(showErrorToast)
+        actions={
+          career && (
+            <CareerCardActions
+              career={career}
+              isRejected={rejectedCareerIds.has(career.id)}
+              onReject={rejectCareer}
+            />
+          )
         }
-        onReject={rejectCareer}
       />
     );
   }

@@ -7,7 +7,6 @@ import {
   Button,
   ListGroupItem,
   NextPageStatus,
-  QueryStatus,
   ScreenList,
   SectionHeader,
   StackScreen,
@@ -18,6 +17,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useStartConversation } from '../../hooks/useStartConversation';
 import { useCareers } from '../../queries/careers';
 import { loadNextPage } from '../../queries/pagination';
+import { SectionStatus } from '../shared/SectionStatus';
 
 /** The scroll offset at which the name in `CounselorIntro` has passed under the header. */
 const NAME_SCROLL_OFFSET = 140;
@@ -81,7 +81,7 @@ export function CounselorDetail({ counselor }: { counselor: Counselor }): ReactE
               subtitle={counselor.categories.length === 0 ? 'Every career in Metier' : undefined}
             />
             {!careersQuery.isFetchNextPageError && (
-              <QueryStatus query={careersQuery} subject="these careers" />
+              <SectionStatus query={careersQuery} subject="these careers" />
             )}
           </>
         }

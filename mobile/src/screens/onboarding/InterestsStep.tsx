@@ -1,21 +1,11 @@
-import { router } from 'expo-router';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { INTEREST_ICONS } from '../../components/onboarding/interestIcons';
 import { RememberedFacts } from '../../components/onboarding/RememberedFacts';
 import { TagPicker } from '../../components/onboarding/TagPicker';
-import {
-  ErrorText,
-  FormTextField,
-  IconTile,
-  ListGroup,
-  ListRow,
-  TextButton,
-} from '../../components/ui';
+import { ErrorText, FormTextField, ListGroup, TextButton } from '../../components/ui';
 import {
   excludeRememberedTags,
   getInterestsError,
@@ -23,14 +13,13 @@ import {
   mergeInterests,
 } from '../../domain/onboarding';
 import { limits } from '../../generated/limits';
-import { useQuizSummary } from '../quiz/useQuizSummary';
+import { QuizRow } from '../quiz/QuizRow';
 import type { StepProps } from './useOnboardingForm';
 
 export function InterestsStep({ form, facts }: StepProps): ReactElement {
   const { control } = form;
   const { field, fieldState } = useController({ control, name: 'interests' });
   const draft = useWatch({ control, name: 'interestDraft' });
-  const quizSummary = useQuizSummary();
   const interestFacts = facts.filter(
     ({ category, attribute }) => category === 'interests' && !attribute,
   );
@@ -71,12 +60,8 @@ export function InterestsStep({ form, facts }: StepProps): ReactElement {
           }
         />
         <ListGroup>
-          <ListRow
-            leading={<IconTile icon={Sparkles} />}
-            title={quizSummary ? 'Your interest quiz' : 'Not sure yet?'}
-            subtitle={quizSummary ?? 'Take the 3-minute interest quiz'}
-            trailingIcon={ChevronRight}
-            onPress={() => router.navigate('/quiz')}
+          <QuizRow
+            invitation={{ title: 'Not sure yet?', subtitle: 'Take the 3-minute interest quiz' }}
           />
         </ListGroup>
       </View>

@@ -62,7 +62,7 @@ export function PlanSteps({ plan: { id: planId, steps } }: { plan: Plan }): Reac
           <ConfirmSheet
             {...getSheetProps('delete')}
             title="Delete this step?"
-            message={selectedStep.text}
+            message={`“${selectedStep.text}” will be deleted. This can’t be undone.`}
             confirmLabel="Delete step"
             isDestructive
             onConfirm={() => deleteStep.mutateAsync({ planId, stepId: selectedStep.id })}

@@ -59,7 +59,9 @@ export function AccountActions({ isOffline }: { isOffline: boolean }): ReactElem
         message="This can’t be undone."
         confirmLabel="Clear all memory"
         onConfirm={() =>
-          clearMemory.mutateAsync().then(() => showToast({ message: 'Memory cleared' }))
+          clearMemory
+            .mutateAsync()
+            .then(() => showToast({ message: 'Memory cleared', icon: Eraser }))
         }
       >
         <DeletionSummary
@@ -76,7 +78,7 @@ export function AccountActions({ isOffline }: { isOffline: boolean }): ReactElem
         onConfirm={() =>
           deleteAllConversations
             .mutateAsync()
-            .then(() => showToast({ message: 'All chats deleted' }))
+            .then(() => showToast({ message: 'All chats deleted', icon: Trash }))
         }
       >
         <DeletionSummary

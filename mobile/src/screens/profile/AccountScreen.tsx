@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import KeyRound from 'lucide-react-native/icons/key-round';
@@ -16,6 +17,8 @@ import {
   ListRow,
   QueryStatus,
   ScreenScrollView,
+  Skeleton,
+  SkeletonBlock,
   StackScreen,
   useGoBack,
 } from '../../components/ui';
@@ -28,6 +31,15 @@ import { showToast } from '../../services/toast';
 import { useBackOverride } from '../shared/useBackOverride';
 
 const TITLE = 'Account';
+
+const SKELETON = (
+  <Skeleton className="gap-3">
+    <SkeletonBlock className="h-3.5 w-1/5 rounded-full" />
+    <SkeletonBlock className="h-control rounded-field" />
+    <SkeletonBlock className="mt-2 h-3.5 w-1/3 rounded-full" />
+    <SkeletonBlock className="h-control rounded-field" />
+  </Skeleton>
+);
 
 function AccountForm({
   account,
@@ -57,7 +69,7 @@ function AccountForm({
           { displayName: displayName.trim() || null, ...(isEmailChanged && credentials) },
           { onSuccess: goBack },
         )
-        .then(() => showToast({ message: 'Account saved' })),
+        .then(() => showToast({ message: 'Account saved', icon: Check })),
   );
 
   return (
@@ -129,7 +141,7 @@ export function AccountScreen(): ReactElement {
   return (
     <StackScreen title={TITLE} isOffline={isOffline}>
       <ScreenScrollView>
-        <QueryStatus query={accountQuery} subject="your account" />
+        <QueryStatus query={accountQuery} subject="your account" skeleton={SKELETON} />
       </ScreenScrollView>
     </StackScreen>
   );

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -18,7 +19,7 @@ export function ChangePasswordScreen(): ReactElement {
   });
   const { submit, isSubmitting, formError } = useFormSubmit(form, async (request) => {
     await changePassword.mutateAsync(request, { onSuccess: goBack });
-    showToast({ message: 'Password changed' });
+    showToast({ message: 'Password changed', icon: Check });
   });
 
   return (

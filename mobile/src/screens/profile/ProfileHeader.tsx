@@ -3,26 +3,26 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PlanSummaryCard } from '../../components/plans/PlanSummaryCard';
 import { AccountRow, AccountRowSkeleton } from '../../components/profile/AccountRow';
-import { QueryStatus } from '../../components/ui';
 import { useAccount } from '../../queries/account';
 import { usePlans } from '../../queries/plans';
+import { SectionStatus } from '../shared/SectionStatus';
 
 export function ProfileHeader(): ReactElement {
   const accountQuery = useAccount();
   const plansQuery = usePlans();
   return (
-    <View className="-mt-2 gap-4">
+    <View className="gap-4">
       {accountQuery.data ? (
         <AccountRow account={accountQuery.data} onPress={() => router.navigate('/account')} />
       ) : (
-        <QueryStatus
+        <SectionStatus
           query={accountQuery}
           subject="your account"
           skeleton={<AccountRowSkeleton />}
         />
       )}
       {/* Many users have no plan, so plans get no skeleton. */}
-      {plansQuery.isError && <QueryStatus query={plansQuery} subject="your plans" />}
+      {plansQuery.isError && <SectionStatus query={plansQuery} subject="your plans" />}
       {plansQuery.data?.length ? (
         <View className="gap-2">
           {plansQuery.data.map((plan) => (

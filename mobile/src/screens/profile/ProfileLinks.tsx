@@ -3,16 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Lock from 'lucide-react-native/icons/lock';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { IconTile, ListGroup, ListRow, SectionHeader } from '../../components/ui';
 import { useSheets } from '../../hooks/useSheets';
-import { useQuizSummary } from '../quiz/useQuizSummary';
+import { QuizRow } from '../quiz/QuizRow';
 import { HelpLineSheet } from '../shared/HelpLineSheet';
 import { ExportRow } from './ExportRow';
 
 export function ProfileLinks({ isOffline }: { isOffline: boolean }): ReactElement {
-  const quizSummary = useQuizSummary();
   const { openSheet, getSheetProps } = useSheets<'helpLine'>();
   return (
     <>
@@ -25,13 +23,7 @@ export function ProfileLinks({ isOffline }: { isOffline: boolean }): ReactElemen
           trailingIcon={ChevronRight}
           onPress={() => router.navigate('/about-you')}
         />
-        <ListRow
-          leading={<IconTile icon={Sparkles} />}
-          title="Interest quiz"
-          subtitle={quizSummary ?? 'Takes about 3 minutes'}
-          trailingIcon={ChevronRight}
-          onPress={() => router.navigate('/quiz')}
-        />
+        <QuizRow />
       </ListGroup>
       <SectionHeader title="Help and privacy" />
       <ListGroup>

@@ -11,7 +11,6 @@ import {
   EmptyState,
   IconButton,
   ListGroupItem,
-  QueryStatus,
   ScreenList,
   SectionHeader,
   TabScreen,
@@ -23,6 +22,7 @@ import { useSheets } from '../../hooks/useSheets';
 import { useAccount } from '../../queries/account';
 import { useMemoryFacts } from '../../queries/memory';
 import { usePlans } from '../../queries/plans';
+import { SectionStatus } from '../shared/SectionStatus';
 import { AccountActions } from './AccountActions';
 import { FactSheets, type FactSelection } from './facts/FactSheets';
 import { ProfileHeader } from './ProfileHeader';
@@ -87,7 +87,11 @@ export function ProfileScreen(): ReactElement {
                 />
               }
             />
-            <QueryStatus query={factsQuery} subject="your memory" skeleton={<FactListSkeleton />} />
+            <SectionStatus
+              query={factsQuery}
+              subject="your memory"
+              skeleton={<FactListSkeleton />}
+            />
           </>
         }
         ListEmptyComponent={

@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BlockingLimitsCard } from '../../components/careers/browse/BlockingLimitsCard';
 import { CareerRow } from '../../components/careers/CareerRow';
-import { ListGroup, QueryStatus } from '../../components/ui';
+import { ListGroup } from '../../components/ui';
 import { useIsOnboarding } from '../../hooks/useIsOnboarding';
 import { useRecommendations } from '../../queries/recommendations';
+import { SectionStatus } from '../shared/SectionStatus';
 
 const MAX_MATCH_COUNT = 5;
 
@@ -15,7 +16,7 @@ export function QuizMatches({ submittedAt }: { submittedAt: number }): ReactElem
   const data = query.dataUpdatedAt >= submittedAt ? query.data : undefined;
   return (
     <>
-      <QueryStatus query={{ ...query, data }} subject="your matches" />
+      <SectionStatus query={{ ...query, data }} subject="your matches" />
       <ListGroup>
         {data?.items.slice(0, MAX_MATCH_COUNT).map(({ career }) => (
           <CareerRow

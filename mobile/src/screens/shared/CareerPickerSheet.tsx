@@ -14,6 +14,7 @@ import {
 import type { CareerSummary } from '../../generated/api';
 import { useCareerSearch } from '../../hooks/useCareerSearch';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useVisibleRecommendations } from '../../hooks/useVisibleRecommendations';
 import { useAccount } from '../../queries/account';
 import { loadNextPage } from '../../queries/pagination';
 import { useSavedCareers } from '../../queries/savedCareers';
@@ -36,12 +37,18 @@ function CareerList({
   const { hasQuery, careers, careersQuery } = useCareerSearch(text, { isQueryRequired: true });
   const currentCareer = useAccount().data?.currentCareer;
   const savedCareers = useSavedCareers().data?.map(({ career }) => career) ?? [];
+  const { recommendations } = useVisibleRecommendations();
+  const listedIds = [currentCareer, ...savedCareers].map((career) => career?.id);
+  const recommendedCareers = recommendations
+    .map(({ career }) => career)
+    .filter(({ id }) => !listedIds.includes(id));
 
   const sections = hasQuery
     ? [{ title: 'Best matches', data: careers ?? [] }]
     : [
-        { title: 'Your current role', data: currentCareer ? [currentCareer] : [] },
+        { title: 'Your current job', data: currentCareer ? [currentCareer] : [] },
         { title: 'Saved', data: savedCareers.filter(({ id }) => id !== currentCareer?.id) },
+        { title: 'For you', data: recommendedCareers },
       ];
 
   function renderEmptyState(): ReactElement {

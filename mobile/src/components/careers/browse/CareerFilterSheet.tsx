@@ -91,7 +91,7 @@ export function CareerFilterSheet({
       >
         <View className="gap-4">
           <FilterGroup
-            title="Median pay a year"
+            title="Median salary"
             values={MIN_SALARIES}
             getLabel={(amount) => `${formatThousands(amount)}+`}
             selectedValue={filters.minSalary}
@@ -105,7 +105,7 @@ export function CareerFilterSheet({
             onSelect={(maxEducationLevel) => onChange({ ...filters, maxEducationLevel })}
           />
           <FilterGroup
-            title="Outlook"
+            title="Growth outlook"
             values={OUTLOOKS}
             getLabel={(outlook) => OUTLOOK_LABELS[outlook]}
             selectedValue={filters.growthOutlook}

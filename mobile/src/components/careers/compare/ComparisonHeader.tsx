@@ -7,6 +7,9 @@ import { CATEGORY_STYLES } from '../categoryStyles';
 import type { ComparisonProps } from './ComparisonRow';
 import { CONTAINER_STYLES } from './useComparisonLayout';
 
+/** The career's menu shows the whole title. */
+const MAX_COLUMN_TITLE_LINE_COUNT = 4;
+
 interface ComparisonHeaderProps extends ComparisonProps {
   onOpenMenu: (career: CareerSummary) => void;
 }
@@ -37,7 +40,11 @@ export function ComparisonHeader({
             <Icon icon={ChevronDown} size="inline" color="secondary" />
           </View>
           {!isStacked && (
-            <Text variant={layout === 'wide' ? 'heading' : 'small'} weight="semibold">
+            <Text
+              variant={layout === 'wide' ? 'heading' : 'small'}
+              weight="semibold"
+              numberOfLines={MAX_COLUMN_TITLE_LINE_COUNT}
+            >
               {career.title}
             </Text>
           )}

@@ -28,6 +28,7 @@ function StackedLine({ title, children }: { title: string; children: ReactNode }
         aria-hidden
         variant="small"
         color="secondary"
+        numberOfLines={3}
         className="flex-1"
         style={{ minWidth: Math.min(wordWidth, width / 2) }}
       >

@@ -37,7 +37,7 @@ export function ComparisonValue({
       aria-label={`${careerTitle}: ${description}`}
       className={isStacked ? 'max-w-[65%] items-end' : undefined}
     >
-      <View className="max-w-full flex-row items-center gap-1.5">
+      <View className="max-w-full flex-row items-center gap-1">
         <Text
           variant={TEXT_VARIANTS[layout][isEmphasized ? 'emphasized' : 'regular']}
           weight={isEmphasized ? 'semibold' : 'medium'}
@@ -45,7 +45,13 @@ export function ComparisonValue({
         >
           {value}
         </Text>
-        {isMet && <Icon icon={CircleCheck} size="inline" color="strongFit" />}
+        {isMet && (
+          <Icon
+            icon={CircleCheck}
+            size={layout === 'narrow' ? 'tag' : 'inline'}
+            color="strongFit"
+          />
+        )}
       </View>
       {caption ? (
         <Text

@@ -11,7 +11,7 @@ import { ComparisonRow, type ComparisonProps } from './ComparisonRow';
 import { ComparisonValue } from './ComparisonValue';
 
 const MIXED_PERIOD_NOTE =
-  'Hourly pay can’t be compared with yearly pay, because that work is rarely full-time.';
+  'Hourly pay can’t be compared with a yearly salary, because that work is rarely full-time.';
 
 export function SalaryComparisonRow({ careers, layout }: ComparisonProps): ReactElement {
   const regionNames = [...new Set(careers.map(({ region }) => getRegionName(region)))];

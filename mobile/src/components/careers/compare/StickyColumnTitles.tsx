@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import type { CareerSummary } from '../../../generated/api';
-import { Text } from '../../ui';
+import { Fade, Text } from '../../ui';
 import { ScrollFade } from '../ScrollFade';
 import { CONTAINER_STYLES, useComparisonLayout } from './useComparisonLayout';
 
@@ -24,7 +24,7 @@ export function StickyColumnTitles({
   return (
     <View className="pointer-events-none absolute inset-x-0 top-0 px-gutter">
       <ScrollFade scrollOffset={scrollOffset} startOffset={TITLES_SCROLL_OFFSET}>
-        <View className="items-end bg-page px-4 pb-2 pt-5" style={CONTAINER_STYLES[layout]}>
+        <View className="items-end bg-page px-4 pb-1 pt-5" style={CONTAINER_STYLES[layout]}>
           {careers.map(({ id, title }) => (
             <Text
               key={id}
@@ -36,6 +36,9 @@ export function StickyColumnTitles({
               {title}
             </Text>
           ))}
+        </View>
+        <View className="h-3">
+          <Fade opaqueEdge="top" className="h-3" />
         </View>
       </ScrollFade>
     </View>

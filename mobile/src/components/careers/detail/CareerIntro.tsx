@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { CATEGORY_LABELS } from '../../../domain/careerLabels';
 import type { CareerSummary } from '../../../generated/api';
+import { MAX_DISPLAY_TEXT_LENGTH } from '../../../theme/typography';
 import { Tag, Text, TextButton, useIsCompact } from '../../ui';
 import { CATEGORY_STYLES } from '../categoryStyles';
 import { OutlookTag } from '../OutlookTag';
@@ -11,7 +12,7 @@ const MAX_EXPANDED_SUMMARY_LENGTH = 200;
 const COLLAPSED_LINE_COUNT = 3;
 
 export function CareerIntro({ career }: { career: CareerSummary }): ReactElement {
-  const isCompact = useIsCompact();
+  const isTitleSmall = useIsCompact() || career.title.length > MAX_DISPLAY_TEXT_LENGTH;
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsible = career.summary.length > MAX_EXPANDED_SUMMARY_LENGTH;
   return (
@@ -20,7 +21,7 @@ export function CareerIntro({ career }: { career: CareerSummary }): ReactElement
         <Tag label={CATEGORY_LABELS[career.category]} {...CATEGORY_STYLES[career.category]} />
         <OutlookTag outlook={career.growthOutlook} />
       </View>
-      <Text role="heading" variant={isCompact ? 'title' : 'display'}>
+      <Text role="heading" variant={isTitleSmall ? 'title' : 'display'}>
         {career.title}
       </Text>
       <Text

@@ -10,9 +10,11 @@ function DifferenceTag({
   nextRole: NextRole;
 }): ReactElement {
   if (salaryDifference === null) {
-    return <Tag tint="blue" label={career.salaryPeriod === 'hour' ? 'Hourly pay' : 'Yearly pay'} />;
+    return (
+      <Tag tint="blue" label={career.salaryPeriod === 'hour' ? 'Hourly pay' : 'Yearly salary'} />
+    );
   }
-  if (salaryDifference === 0) return <Tag tint="blue" label="Same pay" />;
+  if (salaryDifference === 0) return <Tag tint="blue" label="No change" />;
   return (
     <Tag
       tint={salaryDifference > 0 ? 'green' : 'orange'}

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { formatDollars, formatSalary, SALARY_PERIOD_LABELS } from '../../../domain/salary';
 import type { SalaryRange } from '../../../generated/api';
-import { Card, Text } from '../../ui';
+import { Card, Text, useIsCompact } from '../../ui';
 import { SalaryRangeBar } from '../SalaryRangeBar';
 
 interface SalaryCardProps {
@@ -15,6 +15,7 @@ interface SalaryCardProps {
 
 export function SalaryCard({ range, regionControl, children }: SalaryCardProps): ReactElement {
   const { salaryMedian, salaryPeriod, topCodedFigures } = range;
+  const captionSeparator = useIsCompact() ? '\n' : ' ';
   return (
     <Card>
       <View className="-mt-1 min-h-touch flex-row flex-wrap-reverse content-center items-center justify-between gap-2">
@@ -33,13 +34,13 @@ export function SalaryCard({ range, regionControl, children }: SalaryCardProps):
       <View className="mb-2 mt-3">
         <SalaryRangeBar range={range} />
       </View>
-      <View className="flex-row justify-between gap-1">
+      <View className="flex-row justify-between gap-4">
         <View accessible className="shrink">
           <Text variant="small" weight="semibold">
             {formatSalary(range, { figure: 'low' })}
           </Text>
           <Text variant="caption" color="secondary">
-            Low (10% earn less)
+            Low{captionSeparator}(10% earn less)
           </Text>
         </View>
         <View accessible className="shrink">
@@ -47,7 +48,7 @@ export function SalaryCard({ range, regionControl, children }: SalaryCardProps):
             {formatSalary(range, { figure: 'high' })}
           </Text>
           <Text variant="caption" color="secondary" className="text-right">
-            High (10% earn more)
+            High{captionSeparator}(10% earn more)
           </Text>
         </View>
       </View>

@@ -1,7 +1,7 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Icon, SectionHeader, Text, TextButton } from '../../ui';
+import { Button, Icon, SectionHeader, Text } from '../../ui';
 
 interface SourcesSectionProps {
   sources: string[];
@@ -26,10 +26,11 @@ export function SourcesSection({ sources, onOpenCredits }: SourcesSectionProps):
           USDOL/ETA, which has not approved, endorsed, or tested Metier’s modifications.
         </Text>
       </View>
-      <TextButton
+      <Button
         label="Full credits and license"
-        color="primary"
-        className="self-start"
+        variant="secondary"
+        size="small"
+        className="mt-4"
         onPress={onOpenCredits}
       />
     </>

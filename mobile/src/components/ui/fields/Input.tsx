@@ -27,7 +27,9 @@ export function Input({
   // Focusing while a sheet is still off screen would scroll it out of position.
   const hasSheetOpened = use(HasSheetOpenedContext);
   useEffect(() => {
-    if (autoFocus && hasSheetOpened) inputRef.current?.focus();
+    // With reduced motion a browser's sheet reports its opening before it moves.
+    const input: { focus: (options: { preventScroll: boolean }) => void } | null = inputRef.current;
+    if (autoFocus && hasSheetOpened) input?.focus({ preventScroll: true });
   }, [autoFocus, hasSheetOpened]);
 
   return (

@@ -65,7 +65,9 @@ export function TextField({
           className={joinClasses(
             'flex-1 self-stretch',
             // Text scrolls through padding, but not through a margin.
-            inputProps.multiline ? 'my-3.5 max-h-32 min-h-16 py-0' : 'py-3.5',
+            inputProps.multiline
+              ? 'my-3.5 max-h-32 min-h-16 py-0 web:[field-sizing:content]'
+              : 'py-3.5',
           )}
           onFocus={(event) => {
             setIsFocused(true);

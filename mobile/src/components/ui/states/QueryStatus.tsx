@@ -27,7 +27,7 @@ export function QueryStatus({
   if (query.error && !query.isPaused) {
     return (
       <ErrorState
-        title={`Couldn’t load ${subject}`}
+        title={`Couldn’t ${query.data === undefined ? 'load' : 'refresh'} ${subject}`}
         message={getErrorMessage(query.error)}
         onRetry={query.refetch}
         isRetrying={query.isFetching}

@@ -41,7 +41,7 @@ test('creates no account without the agreement', async () => {
 
   await pressButton('Create account');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/Check the agreement/);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Confirm your age/);
   expect(api.getRequests('POST /auth/signup')).toEqual([]);
 });
 
@@ -56,7 +56,7 @@ test('says when the email already has an account', async () => {
 test('keeps the form after a visit to Privacy', async () => {
   await fillForm();
   await pressControl('link', /privacy/);
-  expect(screen.getByText(/may not train on them/)).toBeOnTheScreen();
+  expect(screen.getByText(/isn’t allowed to train on them/)).toBeOnTheScreen();
 
   await pressButton('Back');
 

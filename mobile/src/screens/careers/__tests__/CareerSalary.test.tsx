@@ -44,7 +44,7 @@ test('shows the figures of the selected state', async () => {
 test('keeps the figures and the name of their state while another state loads', async () => {
   await selectTexas(() => createDeferred().promise);
 
-  expect(await screen.findByText('Loading pay for Texas…')).toBeOnTheScreen();
+  expect(await screen.findByText('Loading salaries for Texas…')).toBeOnTheScreen();
   expect(screen.getByText('$82,510')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Ohio, change state' })).toBeOnTheScreen();
 });
@@ -52,7 +52,7 @@ test('keeps the figures and the name of their state while another state loads', 
 test('keeps the figures when another state fails to load', async () => {
   await selectTexas(() => createErrorResponse(500, 'internal_error'));
 
-  expect(await screen.findByText('Couldn’t load pay for Texas')).toBeOnTheScreen();
+  expect(await screen.findByText('Couldn’t load salaries for Texas')).toBeOnTheScreen();
   expect(screen.getByText('$82,510')).toBeOnTheScreen();
 });
 

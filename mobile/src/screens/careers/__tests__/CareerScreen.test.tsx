@@ -59,7 +59,7 @@ describe('content', () => {
   test('says that AI exposure does not imply job loss', async () => {
     await renderCareer();
 
-    expect(screen.getByText(/relative ranking.*does not imply job loss/)).toBeOnTheScreen();
+    expect(screen.getByText(/ranks careers.*does not imply job loss/)).toBeOnTheScreen();
   });
 
   test('shows the not-found page for an unknown career', async () => {
@@ -186,8 +186,8 @@ describe('fit', () => {
 describe('next roles', () => {
   test.each([
     [-17_300, '−$17,300'],
-    [0, 'Same pay'],
-    [null, 'Yearly pay'],
+    [0, 'No change'],
+    [null, 'Yearly salary'],
   ])('shows the salary difference %s as "%s"', async (salaryDifference, expected) => {
     await renderCareer({ nextRoles: [buildNextRole({ salaryDifference })] });
 

@@ -124,7 +124,7 @@ describe('filters', () => {
     await pressControl('radio', 'Healthcare');
     await pressButton('Filters');
 
-    for (const label of ['$60K+', 'Bachelor’s', 'Growing', 'Highest pay']) {
+    for (const label of ['$60K+', 'Bachelor’s', 'Growing', 'Highest salary']) {
       await pressControl('radio', label);
     }
 

@@ -79,7 +79,7 @@ test('disables "Not for me" while offline', async () => {
 test('opens the quiz', async () => {
   const { getPathname } = await renderForYou();
 
-  await pressButton(/Take the interest quiz/);
+  await pressButton(/Interest quiz/);
 
   expect(getPathname()).toBe('/quiz');
 });

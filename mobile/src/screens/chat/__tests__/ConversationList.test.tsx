@@ -63,7 +63,7 @@ test('warns that facts are deleted too before it deletes a conversation', async 
 
   await runMenuAction('Welding', 'Delete');
 
-  expect(screen.getByText(/along with the facts Metier remembered from it/)).toBeOnTheScreen();
+  expect(screen.getByText(/along with anything Metier remembered from it/)).toBeOnTheScreen();
   expect(api.getRequests('DELETE /conversations/{id}')).toEqual([]);
 });
 

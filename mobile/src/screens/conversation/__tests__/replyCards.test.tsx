@@ -77,7 +77,7 @@ test('compares advancement suggestions with the current role', async () => {
     { account: { currentCareer: buildCareerSummary() } },
   );
 
-  await pressButton('Compare with your role');
+  await pressButton('Compare with your job');
 
   expect(getSearchParams()).toEqual({ ids: `${NURSE_ID},29-1171.00` });
 });

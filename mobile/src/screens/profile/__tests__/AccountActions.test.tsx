@@ -50,7 +50,7 @@ test('clearing memory discards unsaved quiz answers', async () => {
   await pressButton('Clear all memory');
   await pressButton('Clear all memory');
 
-  expect(screen.getByText('Takes about 3 minutes')).toBeOnTheScreen();
+  expect(screen.getByText('About 3 minutes')).toBeOnTheScreen();
 });
 
 test('signs out while offline', async () => {

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../../dev/fakeApi/responses';
-import { pressButton } from '../../../../test/actions';
+import { pressButton, runAction } from '../../../../test/actions';
 import { buildFact, buildPage, buildPlan } from '../../../../test/fixtures';
 import { createMemoryRoutes } from '../../../../test/memoryRoutes';
 import { renderApp } from '../../../../test/renderApp';
@@ -74,6 +74,19 @@ test('Retry loads memory after an error', async () => {
   await pressButton('Retry');
 
   expect(screen.getByText('design')).toBeOnTheScreen();
+});
+
+test('one Retry reloads every section that failed', async () => {
+  const { api } = await renderProfile([], {
+    'GET /memory': () => createErrorResponse(500, 'internal_error'),
+    'GET /plans': () => createErrorResponse(500, 'internal_error'),
+  });
+  api.setRoutes({ ...createMemoryRoutes(), 'GET /plans': () => buildPage([]) });
+  const [, secondButton] = screen.getAllByRole('button', { name: 'Retry' });
+
+  await runAction(() => fireEvent.press(secondButton));
+
+  expect(screen.queryByText(/Couldn’t load/)).toBeNull();
 });
 
 describe('after an offline restart', () => {

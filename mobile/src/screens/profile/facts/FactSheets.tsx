@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import { RegionPickerSheet } from '../../../components/careers/RegionPickerSheet';
 import { DeleteFactSheet } from '../../../components/profile/DeleteFactSheet';
 import { Sheet, type SheetControlProps } from '../../../components/ui';
+import { ATTRIBUTE_DETAILS, buildTypedFactRequest } from '../../../domain/factAttributes';
 import type { FactAttribute, MemoryFact } from '../../../generated/api';
 import { useSheets } from '../../../hooks/useSheets';
-import { useDeleteFact, useDeleteSourceMessage, useMemoryFacts } from '../../../queries/memory';
+import { useCreateFact, useDeleteFact, useMemoryFacts } from '../../../queries/memory';
+import { useDeleteMessage } from '../../../queries/messages';
+import { showErrorToast } from '../../../services/toast';
 import { CurrentJobFactForm } from './CurrentJobFactForm';
 import { PickerFactForm } from './PickerFactForm';
 import { QuizFactForm } from './QuizFactForm';
@@ -41,12 +45,28 @@ export function FactSheets({
 }: FactSelection & SheetControlProps): ReactElement {
   const { openSheet, getSheetProps } = useSheets<'delete'>();
   const facts = useMemoryFacts().data ?? [];
+  const createFact = useCreateFact();
   const deleteFact = useDeleteFact();
-  const deleteSourceMessage = useDeleteSourceMessage();
+  const deleteSourceMessage = useDeleteMessage();
 
   function confirmDeletion(): void {
     onClose();
     openSheet('delete');
+  }
+
+  // A new region needs no form around its picker, because there is nothing to show or delete.
+  if (attribute === 'region' && !fact) {
+    return (
+      <RegionPickerSheet
+        isOpen={isOpen}
+        onClose={onClose}
+        title={ATTRIBUTE_DETAILS.region.title}
+        selectedRegion={undefined}
+        onSelect={(region) =>
+          createFact.mutateAsync(buildTypedFactRequest('region', region)).catch(showErrorToast)
+        }
+      />
+    );
   }
 
   return (

@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { pressButton, runAction, typeText } from '../../../../test/actions';
 import { createDeferred } from '../../../../test/createDeferred';
 import { advanceTime } from '../../../../test/device';
-import { buildCareerSummary, buildPage, buildSavedCareer } from '../../../../test/fixtures';
+import {
+  buildCareerSummary,
+  buildPage,
+  buildRecommendationList,
+  buildSavedCareer,
+} from '../../../../test/fixtures';
 import { renderApp } from '../../../../test/renderApp';
 import { CareerPickerSheet } from '../CareerPickerSheet';
 
@@ -33,6 +38,20 @@ test('lists the current role once, then the other saved careers', async () => {
   const rows = await screen.findAllByText(/Registered nurse|Electrician/);
 
   expect(rows.map((row) => row.props.children)).toEqual([nurse.title, electrician.title]);
+});
+
+test('lists the recommended careers that are not listed above', async () => {
+  const items = [nurse, pilot].map((career) => ({ career, reasons: [] }));
+  await renderApp({
+    account: { currentCareer: nurse },
+    routes: { 'GET /recommendations': () => buildRecommendationList({ items }) },
+    element: <CareerPickerSheet isOpen title="Which career?" onClose={jest.fn()} />,
+  });
+  await screen.findByText('For you');
+
+  const rows = screen.getAllByText(/Registered nurse|Airline pilot/);
+
+  expect(rows.map((row) => row.props.children)).toEqual([nurse.title, pilot.title]);
 });
 
 test('omits excluded careers', async () => {

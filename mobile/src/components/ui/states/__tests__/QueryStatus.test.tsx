@@ -47,7 +47,7 @@ test('shows cached content beside a refetch error', async () => {
 
   await restartApp();
 
-  expect(screen.getByText('Couldn’t load your plans')).toBeOnTheScreen();
+  expect(screen.getByText('Couldn’t refresh your plans')).toBeOnTheScreen();
   expect(screen.getByText(plan.title)).toBeOnTheScreen();
 });
 

@@ -84,3 +84,12 @@ test('requires a value for a typed fact', async () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Pick an answer first.');
 });
+
+test('adds a region as soon as it is selected', async () => {
+  const { getBodies } = await renderProfile();
+  await pressButton('Add where you live');
+
+  await pressControl('radio', 'Alaska');
+
+  expect(getBodies()).toEqual([{ category: 'demographics', attribute: 'region', value: 'US-AK' }]);
+});
