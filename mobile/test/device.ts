@@ -67,3 +67,8 @@ export function flushUpdates() {
 export async function readStorage(): Promise<Record<string, string>> {
   return Object.fromEntries(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 }
+
+/** All keys and values of the device's storage as one string. */
+export async function readStoredText() {
+  return JSON.stringify(await readStorage());
+}

@@ -1,7 +1,8 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { filterCareers, parseSearchQuery, type SearchFilters } from '../domain/careerSearch';
 import type { CareerSummary } from '../generated/api';
-import { listCachedCareers, useCareers } from '../queries/careers';
+import { listCachedCareers } from '../queries/cachedCareers';
+import { useCareers } from '../queries/careers';
 import { useSession } from '../stores/sessionContext';
 import { useDebouncedValue } from './useDebouncedValue';
 import { useIsOnline } from './useIsOnline';

@@ -3,7 +3,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { isUnknownCareerError } from '../domain/careerProfiles';
 import { parseComparedIds } from '../domain/comparison';
 import type { CareerSummary } from '../generated/api';
-import { findCachedCareer, useCareerProfiles } from '../queries/careers';
+import { findCachedCareer } from '../queries/cachedCareers';
+import { useCareerProfiles } from '../queries/careers';
 import { useSession } from '../stores/sessionContext';
 
 export interface Comparison {

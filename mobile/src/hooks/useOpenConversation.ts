@@ -11,7 +11,7 @@ import {
 import { useSession } from '../stores/sessionContext';
 import { useMessageRows, type MessageRows } from './useMessageRows';
 
-export interface OpenConversation extends MessageRows {
+interface OpenConversation extends MessageRows {
   conversation: Conversation | undefined;
   conversationQuery: UseQueryResult<Conversation>;
   /** The conversation was deleted, or the id in the link is malformed. */

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import type { CareerSummary } from '../generated/api';
 import { useCreateFact, useMemoryFacts, useUndoFacts } from '../queries/memory';
 import { showErrorToast, showToast } from '../services/toast';
-import { useSession } from '../stores/sessionContext';
 
 type CareerReference = Pick<CareerSummary, 'id' | 'title'>;
 
@@ -15,7 +14,6 @@ interface CareerRejection {
 
 /** "Not for me": saves a dislike that excludes one career from suggestions, and offers Undo. */
 export function useRejectCareer(): CareerRejection {
-  const { signal } = useSession();
   const facts = useMemoryFacts().data ?? [];
   const createFact = useCreateFact();
   const undoFacts = useUndoFacts();
@@ -24,10 +22,6 @@ export function useRejectCareer(): CareerRejection {
     isDislike && careerId ? [careerId] : [],
   );
   const rejectedCareerIds = new Set([...dislikedIds, ...pendingIds]);
-
-  function reportError(error: unknown): void {
-    if (!signal.aborted) showErrorToast(error);
-  }
 
   async function saveDislike({ id, title }: CareerReference): Promise<void> {
     const fact = await createFact.mutateAsync({
@@ -41,7 +35,7 @@ export function useRejectCareer(): CareerRejection {
       icon: ThumbsDown,
       action: {
         label: 'Undo',
-        onPress: () => void undoFacts.mutateAsync({ factIds: [fact.id] }).catch(reportError),
+        onPress: () => void undoFacts.mutateAsync({ factIds: [fact.id] }).catch(showErrorToast),
       },
     });
   }
@@ -50,7 +44,7 @@ export function useRejectCareer(): CareerRejection {
     if (rejectedCareerIds.has(career.id)) return;
     setPendingIds((ids) => [...ids, career.id]);
     saveDislike(career)
-      .catch(reportError)
+      .catch(showErrorToast)
       .finally(() => setPendingIds((ids) => ids.filter((id) => id !== career.id)));
   }
 

@@ -15,16 +15,12 @@ export function useSavedFactsToast(): (facts: MemoryFact[]) => void {
   return useCallback(
     (facts) => {
       if (facts.length === 0 || signal.aborted) return;
-      function handleUndo(): void {
-        undoFacts({ factIds: facts.map(({ id }) => id) }).catch((error: unknown) => {
-          if (!signal.aborted) showErrorToast(error);
-        });
-      }
+      const factIds = facts.map(({ id }) => id);
       invalidateMemory(queryClient);
       showToast({
         message: formatSavedFacts(facts),
         icon: Sparkles,
-        action: { label: 'Undo', onPress: handleUndo },
+        action: { label: 'Undo', onPress: () => void undoFacts({ factIds }).catch(showErrorToast) },
         isAnnouncementQueued: true,
       });
     },

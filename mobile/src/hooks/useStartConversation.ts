@@ -4,10 +4,7 @@ import { findActiveCounselor, GENERAL_COUNSELOR_ID } from '../domain/counselors'
 import type { MessageRequest } from '../domain/messageRequests';
 import { useCreateConversation } from '../queries/conversations';
 import { useCounselors } from '../queries/counselors';
-import { EMPTY_MESSAGE_PAGES } from '../queries/messages';
-import { queryKeys } from '../queries/queryKeys';
 import { showErrorToast } from '../services/toast';
-import { useSession } from '../stores/sessionContext';
 import { useSendMessage } from './useSendMessage';
 
 interface StartOptions {
@@ -24,7 +21,6 @@ interface ConversationStarter {
 }
 
 export function useStartConversation(): ConversationStarter {
-  const { queryClient, signal } = useSession();
   const counselors = useCounselors().data ?? [];
   const createConversation = useCreateConversation();
   const sendMessage = useSendMessage();
@@ -43,11 +39,10 @@ export function useStartConversation(): ConversationStarter {
         counselorId: findActiveCounselor(counselors, counselorId)?.id ?? counselorId,
         planId,
       });
-      queryClient.setQueryData(queryKeys.messages(conversation.id), EMPTY_MESSAGE_PAGES);
       if (message) sendMessage(conversation, message);
       router.push(`/conversation/${conversation.id}`);
     } catch (error) {
-      if (!signal.aborted) showErrorToast(error);
+      showErrorToast(error);
     } finally {
       isStartingRef.current = false;
     }

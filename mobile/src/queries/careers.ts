@@ -3,26 +3,16 @@ import {
   useInfiniteQuery,
   useQueries,
   useQuery,
-  type QueryClient,
   type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { listLinkedCareers, removeDuplicateCareers } from '../domain/careerProfiles';
-import type {
-  Account,
-  CareerProfile,
-  CareerSummary,
-  Message,
-  RecommendationList,
-  Region,
-  SavedCareer,
-} from '../generated/api';
+import type { CareerProfile, CareerSummary, Region } from '../generated/api';
 import { readData } from '../services/apiClient';
 import type { Session } from '../stores/session';
 import { useSession } from '../stores/sessionContext';
 import { getCacheGroup } from './cache/cachePolicy';
-import { CURSOR_PAGINATION, flattenPages, type PagedData } from './pagination';
+import { CURSOR_PAGINATION, flattenPages } from './pagination';
 import { queryKeys, type CareerFilters } from './queryKeys';
 
 const SEARCH_GC_TIME_MS = 60_000;
@@ -69,42 +59,4 @@ export function useCareer(careerId: string, region?: Region): UseQueryResult<Car
 export function useCareerProfiles(careerIds: string[]): UseQueryResult<CareerProfile>[] {
   const session = useSession();
   return useQueries({ queries: careerIds.map((careerId) => getCareerOptions(session, careerId)) });
-}
-
-function listSuggestedCareers(queryClient: QueryClient): CareerSummary[] {
-  return queryClient
-    .getQueriesData<PagedData<Message>>({ queryKey: queryKeys.allMessages })
-    .flatMap(([, messages]) => flattenPages(messages))
-    .flatMap(({ suggestions }) => suggestions ?? [])
-    .flatMap(({ career }) => career ?? []);
-}
-
-/** Every career that any cached query holds, once each. */
-export function listCachedCareers(queryClient: QueryClient): CareerSummary[] {
-  const currentCareer = queryClient.getQueryData<Account>(queryKeys.account)?.currentCareer;
-  const savedCareers = queryClient.getQueryData<SavedCareer[]>(queryKeys.savedCareers) ?? [];
-  const recommendations = queryClient.getQueryData<RecommendationList>(queryKeys.recommendations);
-  const profiles = queryClient
-    .getQueriesData<CareerProfile>({ queryKey: queryKeys.allCareers })
-    .flatMap(([[, , region], profile]) => (profile && region === null ? [profile] : []));
-  const lists = queryClient.getQueriesData<PagedData<CareerSummary>>({
-    queryKey: queryKeys.allCareerLists,
-  });
-  // The last occurrence of an id is kept, so the sources that refetch most often come last.
-  return removeDuplicateCareers([
-    ...listSuggestedCareers(queryClient),
-    ...profiles.flatMap(listLinkedCareers),
-    ...profiles,
-    ...lists.flatMap(([, list]) => flattenPages(list)),
-    ...[...(recommendations?.items ?? []), ...savedCareers].map(({ career }) => career),
-    ...(currentCareer ? [currentCareer] : []),
-  ]);
-}
-
-/** The summary that a list or card already loaded, to show until the profile arrives. */
-export function findCachedCareer(
-  queryClient: QueryClient,
-  careerId: string,
-): CareerSummary | undefined {
-  return listCachedCareers(queryClient).find(({ id }) => id === careerId);
 }

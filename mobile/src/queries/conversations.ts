@@ -17,12 +17,18 @@ import type {
 import { readData } from '../services/apiClient';
 import { removeLocalConversations, updateLocalConversation } from '../stores/localConversations';
 import { useSession } from '../stores/sessionContext';
+import { EMPTY_MESSAGE_PAGES } from './cachedMessages';
 import { invalidateMemory, invalidateQueries } from './invalidation';
 import { usePendingVariables, type Mutation } from './mutation';
-import { CURSOR_PAGINATION, flattenPages, mapPages, type PagedData } from './pagination';
+import {
+  CURSOR_PAGINATION,
+  flattenPages,
+  listCachedItems,
+  mapPages,
+  type PagedData,
+} from './pagination';
 import { queryKeys } from './queryKeys';
 
-const LIST_FILTER = { queryKey: queryKeys.allConversationLists };
 const UPDATE_MUTATION_KEY = ['updateConversation'];
 
 type ConversationUpdate = { id: string } & UpdateConversationRequest;
@@ -49,10 +55,9 @@ export function useConversation(id: string): UseQueryResult<Conversation> {
     queryFn: ({ signal }) =>
       readData(api.GET('/conversations/{id}', { params: { path: { id } }, signal })),
     initialData: () =>
-      queryClient
-        .getQueriesData<PagedData<Conversation>>(LIST_FILTER)
-        .flatMap(([, list]) => flattenPages(list))
-        .find((conversation) => conversation.id === id),
+      listCachedItems<Conversation>(queryClient, queryKeys.allConversationLists).find(
+        (conversation) => conversation.id === id,
+      ),
     initialDataUpdatedAt: 0,
   });
 }
@@ -61,8 +66,9 @@ function updateCachedLists(
   queryClient: QueryClient,
   update: (conversations: Conversation[]) => Conversation[],
 ): void {
-  queryClient.setQueriesData<PagedData<Conversation>>(LIST_FILTER, (list) =>
-    mapPages(list, update),
+  queryClient.setQueriesData<PagedData<Conversation>>(
+    { queryKey: queryKeys.allConversationLists },
+    (list) => mapPages(list, update),
   );
   invalidateQueries(queryClient, [queryKeys.allConversationLists]);
 }
@@ -78,7 +84,10 @@ export function useCreateConversation(): Mutation<CreateConversationRequest, Con
   const { api, queryClient } = useSession();
   return useMutation({
     mutationFn: (body) => readData(api.POST('/conversations', { body })),
-    onSuccess: (created) => queryClient.setQueryData(queryKeys.conversation(created.id), created),
+    onSuccess(conversation) {
+      queryClient.setQueryData(queryKeys.conversation(conversation.id), conversation);
+      queryClient.setQueryData(queryKeys.messages(conversation.id), EMPTY_MESSAGE_PAGES);
+    },
   });
 }
 

@@ -23,12 +23,16 @@ export function invalidateMemory(queryClient: QueryClient): void {
   ]);
 }
 
-/** Call after a reply ends. It changes the title, snippet, remaining message count and stored fit. */
-export function invalidateAfterReply(queryClient: QueryClient, conversationId: string): void {
+/** Call after messages change. They determine the title, snippet and position in the list. */
+export function invalidateConversation(queryClient: QueryClient, conversationId: string): void {
   invalidateQueries(queryClient, [
     queryKeys.allConversationLists,
     queryKeys.conversation(conversationId),
-    queryKeys.account,
-    queryKeys.allCareers,
   ]);
+}
+
+/** Call after a reply ends. It also changes the remaining message count and the stored fit. */
+export function invalidateAfterReply(queryClient: QueryClient, conversationId: string): void {
+  invalidateConversation(queryClient, conversationId);
+  invalidateQueries(queryClient, [queryKeys.account, queryKeys.allCareers]);
 }

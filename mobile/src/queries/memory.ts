@@ -12,7 +12,6 @@ import type {
   CreateFactRequest,
   InterestScores,
   MemoryFact,
-  Message,
   OnboardingRequest,
   UndoFactsRequest,
   UpdateFactRequest,
@@ -20,9 +19,8 @@ import type {
 import { readData } from '../services/apiClient';
 import type { Session } from '../stores/session';
 import { useSession } from '../stores/sessionContext';
-import { invalidateMemory, invalidateQueries } from './invalidation';
+import { invalidateMemory } from './invalidation';
 import type { Mutation } from './mutation';
-import { flattenPages, mapPages, type PagedData } from './pagination';
 import { queryKeys } from './queryKeys';
 
 export function getMemoryOptions({ api }: Session): UseQueryOptions<MemoryFact[]> {
@@ -44,6 +42,13 @@ function updateCachedFacts(
 ): void {
   queryClient.setQueryData<MemoryFact[]>(queryKeys.memory, (facts) => facts && update(facts));
   invalidateMemory(queryClient);
+}
+
+export function removeCachedFacts(
+  queryClient: QueryClient,
+  isDeleted: (fact: MemoryFact) => boolean,
+): void {
+  updateCachedFacts(queryClient, (facts) => facts.filter((fact) => !isDeleted(fact)));
 }
 
 function upsertFact(facts: MemoryFact[], savedFact: MemoryFact): MemoryFact[] {
@@ -87,32 +92,7 @@ export function useDeleteFact(): Mutation<{ id: string }> {
   return useMutation({
     mutationFn: ({ id }) =>
       api.DELETE('/memory/{id}', { params: { path: { id } } }).catch(ignoreNotFound),
-    onSuccess: (_, { id }) =>
-      updateCachedFacts(queryClient, (facts) => facts.filter((fact) => fact.id !== id)),
-  });
-}
-
-/** Deletes a message and every fact that came from it. A fact does not name its conversation. */
-export function useDeleteSourceMessage(): Mutation<{ id: string }> {
-  const { api, queryClient } = useSession();
-  return useMutation({
-    mutationFn: ({ id }) =>
-      api.DELETE('/messages/{id}', { params: { path: { id } } }).catch(ignoreNotFound),
-    onSuccess(_, { id }) {
-      updateCachedFacts(queryClient, (facts) =>
-        facts.filter((fact) => fact.sourceMessageId !== id),
-      );
-      queryClient.setQueriesData<PagedData<Message>>({ queryKey: queryKeys.allMessages }, (data) =>
-        flattenPages(data).some((message) => message.id === id)
-          ? mapPages(data, (messages) => messages.filter((message) => message.id !== id))
-          : undefined,
-      );
-      invalidateQueries(queryClient, [
-        queryKeys.allMessages,
-        queryKeys.allConversations,
-        queryKeys.allConversationLists,
-      ]);
-    },
+    onSuccess: (_, { id }) => removeCachedFacts(queryClient, (fact) => fact.id === id),
   });
 }
 
@@ -133,7 +113,7 @@ export function useUndoFacts(): Mutation<UndoFactsRequest> {
   const { api, queryClient } = useSession();
   return useMutation({
     mutationFn: (body) => api.POST('/memory/undo', { body }),
-    onSuccess: () => invalidateMemory(queryClient),
+    onSuccess: (_, { factIds }) => removeCachedFacts(queryClient, ({ id }) => factIds.includes(id)),
   });
 }
 

@@ -11,13 +11,8 @@ import type {
 } from '../generated/api';
 import { streamReply } from '../services/replyStream';
 import type { Session } from '../stores/session';
-import { invalidateAfterReply } from './invalidation';
-import {
-  getCachedMessages,
-  invalidateConversation,
-  reloadMessages,
-  upsertCachedMessages,
-} from './messages';
+import { getCachedMessages, reloadMessages, upsertCachedMessages } from './cachedMessages';
+import { invalidateAfterReply, invalidateConversation } from './invalidation';
 import { fetchMissedFacts } from './missedFacts';
 import { queryKeys } from './queryKeys';
 
@@ -86,7 +81,7 @@ export async function deliverMessage(
     invalidateAfterReply(queryClient, conversationId);
   }
 
-  function onEvent(event: ReplyEvent): void {
+  function applyEvent(event: ReplyEvent): void {
     switch (event.type) {
       case 'accepted': {
         const { assistantMessage, userMessage } = event;
@@ -117,7 +112,7 @@ export async function deliverMessage(
   });
   try {
     const signal = AbortSignal.any([abortController.signal, session.signal]);
-    const options = { conversationId, request, signal, onEvent };
+    const options = { conversationId, request, signal, onEvent: applyEvent };
     const result = await streamReply(session.streamApi, options);
     if (!progress.hasReplyEnded) await reloadMessages(queryClient, conversationId);
     if (progress.isAwaitingFacts && (progress.isReplay || result === 'interrupted')) {

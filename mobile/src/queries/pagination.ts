@@ -1,11 +1,16 @@
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
+import type {
+  InfiniteData,
+  QueryClient,
+  QueryKey,
+  UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 
 interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
 
-export type Cursor = string | undefined;
+type Cursor = string | undefined;
 export type PagedData<Item> = InfiniteData<Page<Item>, Cursor>;
 
 export const CURSOR_PAGINATION: {
@@ -18,6 +23,13 @@ export const CURSOR_PAGINATION: {
 
 export function flattenPages<Item>(data: { pages: Page<Item>[] } | undefined): Item[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** The items of every cached paged query whose key starts with `queryKey`. */
+export function listCachedItems<Item>(queryClient: QueryClient, queryKey: QueryKey): Item[] {
+  return queryClient
+    .getQueriesData<PagedData<Item>>({ queryKey })
+    .flatMap(([, data]) => flattenPages(data));
 }
 
 export function mapPages<Item>(

@@ -29,20 +29,27 @@ export function updateLocalConversation(
   });
 }
 
-/** Drops the drafts and unsent messages of deleted conversations, and aborts their streams. */
+/** Removes a message from the outbox and aborts the stream of its reply. */
+export function removeLocalMessage(
+  { outboxStore, replyStreamStore }: UserStores,
+  messageId: string,
+): void {
+  outboxStore.getState().removeEntry(messageId);
+  Object.values(replyStreamStore.getState().openStreams)
+    .find((stream) => stream?.messageId === messageId)
+    ?.abortController.abort();
+}
+
+/** Removes the drafts and outbox entries of deleted conversations, and aborts their streams. */
 export function removeLocalConversations(
-  { draftStore, outboxStore, replyStreamStore }: UserStores,
+  stores: UserStores,
   isDeleted: (conversationId: string) => boolean,
 ): void {
-  const { drafts, setDraft } = draftStore.getState();
+  const { drafts, setDraft } = stores.draftStore.getState();
   for (const draft of Object.values(drafts)) {
     if (draft && isDeleted(draft.conversation.id)) setDraft(draft.conversation, '');
   }
-
-  const { entries, removeEntry } = outboxStore.getState();
-  for (const { conversation, request } of entries) {
-    if (!isDeleted(conversation.id)) continue;
-    removeEntry(request.id);
-    replyStreamStore.getState().openStreams[conversation.id]?.abortController.abort();
+  for (const { conversation, request } of stores.outboxStore.getState().entries) {
+    if (isDeleted(conversation.id)) removeLocalMessage(stores, request.id);
   }
 }

@@ -1,6 +1,6 @@
 import { runAction } from '../../../test/actions';
 import { createDeferred } from '../../../test/createDeferred';
-import { readStorage } from '../../../test/device';
+import { readStoredText } from '../../../test/device';
 import { buildConversation, buildMessage, buildPage } from '../../../test/fixtures';
 import { renderAppHook } from '../../../test/renderApp';
 import { useSession } from '../../stores/sessionContext';
@@ -82,11 +82,11 @@ test('removes the messages of a deleted conversation from the device', async () 
     pages: [buildPage([message])],
     pageParams: [undefined],
   });
-  expect(JSON.stringify(await readStorage())).toContain(message.text);
+  expect(await readStoredText()).toContain(message.text);
 
   await runAction(() => result.current.deleteConversation(first));
 
-  expect(JSON.stringify(await readStorage())).not.toContain(message.text);
+  expect(await readStoredText()).not.toContain(message.text);
 });
 
 test('refetches memory after a conversation is deleted', async () => {

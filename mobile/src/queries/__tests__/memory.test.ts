@@ -1,21 +1,13 @@
 import { createErrorResponse } from '../../../dev/fakeApi/responses';
 import { runAction } from '../../../test/actions';
 import { createDeferred } from '../../../test/createDeferred';
-import { readStorage } from '../../../test/device';
-import { buildCareerProfile, buildFact, buildMessage, buildPage } from '../../../test/fixtures';
+import { buildCareerProfile, buildFact, buildPage } from '../../../test/fixtures';
 import { renderAppHook } from '../../../test/renderApp';
-import { useSession } from '../../stores/sessionContext';
 import { useCareer, useCareers } from '../careers';
-import { useCreateFact, useDeleteFact, useDeleteSourceMessage, useMemoryFacts } from '../memory';
-import { queryKeys } from '../queryKeys';
+import { useCreateFact, useDeleteFact, useMemoryFacts, useUndoFacts } from '../memory';
 import { useRecommendations } from '../recommendations';
 
-const sourceMessage = buildMessage({ text: 'I live in Ohio' });
-const regionFact = buildFact({
-  attribute: 'region',
-  value: 'US-OH',
-  sourceMessageId: sourceMessage.id,
-});
+const regionFact = buildFact({ attribute: 'region', value: 'US-OH' });
 const interestFact = buildFact();
 
 /** Later GET /memory requests stay pending, so `facts` shows only the mutation's own update. */
@@ -25,8 +17,7 @@ async function renderMemory(routes) {
       facts: useMemoryFacts().data,
       createFact: useCreateFact(),
       deleteFact: useDeleteFact(),
-      deleteSourceMessage: useDeleteSourceMessage(),
-      queryClient: useSession().queryClient,
+      undoFacts: useUndoFacts(),
       dependentQueries: [useRecommendations(), useCareers({}), useCareer('29-1141.00')],
     }),
     {
@@ -77,25 +68,12 @@ test('removes a fact that the server has already deleted', async () => {
   expect(result.current.facts).toEqual([interestFact]);
 });
 
-test('removes the facts of a deleted source message', async () => {
-  const { result } = await renderMemory();
+test('removes an undone fact', async () => {
+  const { result } = await renderMemory({ 'POST /memory/undo': () => undefined });
 
-  await runAction(() => result.current.deleteSourceMessage.mutate(sourceMessage));
+  await runAction(() => result.current.undoFacts.mutate({ factIds: [regionFact.id] }));
 
   expect(result.current.facts).toEqual([interestFact]);
-});
-
-test('removes only the deleted source message from the offline cache', async () => {
-  const { result } = await renderMemory();
-  const page = buildPage([sourceMessage, buildMessage({ text: 'Another message' })]);
-  const queryKey = queryKeys.messages(sourceMessage.conversationId);
-  result.current.queryClient.setQueryData(queryKey, { pages: [page], pageParams: [undefined] });
-
-  await runAction(() => result.current.deleteSourceMessage.mutate(sourceMessage));
-
-  const storedText = JSON.stringify(await readStorage());
-  expect(storedText).toContain('Another message');
-  expect(storedText).not.toContain('I live in Ohio');
 });
 
 test('replaces the typed fact that has the same attribute', async () => {

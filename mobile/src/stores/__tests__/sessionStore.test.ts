@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 import { pressButton, runAction, typeText } from '../../../test/actions';
 import { createDeferred } from '../../../test/createDeferred';
-import { readStorage } from '../../../test/device';
+import { readStorage, readStoredText } from '../../../test/device';
 import { buildAccount, buildFact, buildPage } from '../../../test/fixtures';
 import { renderAppHook, TEST_PASSWORD } from '../../../test/renderApp';
 import { useDeleteAccount } from '../../queries/account';
@@ -69,7 +69,7 @@ describe.each([
 
   test('leaves no token or data on the device', async () => {
     const app = await renderSession();
-    expect(JSON.stringify(await readStorage())).toContain(fact.text);
+    expect(await readStoredText()).toContain(fact.text);
 
     await runAction(() => endSession(app));
 
