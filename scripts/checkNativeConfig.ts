@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
 
 const NETWORK_PERMISSIONS = [
   'android.permission.INTERNET',
   'android.permission.ACCESS_NETWORK_STATE',
   'android.permission.ACCESS_WIFI_STATE',
 ];
+
+const PERMISSION_NAME_PATTERN = /(?<=<uses-permission[^>]*android:name=")[^"]+/g;
 
 interface ManifestElement {
   $: Record<string, string>;
@@ -29,13 +32,30 @@ function readNativeConfig(): NativeConfig {
   return JSON.parse(output)._internal.modResults;
 }
 
+/** Gradle merges each library's manifest into the app's, and introspection does not. */
+function listLibraryPermissions(): string[] {
+  const { packages } = JSON.parse(readFileSync('package-lock.json', 'utf8'));
+  return Object.keys(packages)
+    .map((directory) => `./${directory}/android/src/main/AndroidManifest.xml`)
+    .filter(existsSync)
+    .flatMap((path) => readFileSync(path, 'utf8').match(PERMISSION_NAME_PATTERN) ?? []);
+}
+
+function getElementName(element: ManifestElement): string {
+  return element.$['android:name'] ?? '';
+}
+
 const { android, ios } = readNativeConfig();
 const { manifest } = android.manifest;
 
-const otherPermissions = manifest['uses-permission']
-  .filter((permission) => permission.$['tools:node'] !== 'remove')
-  .map((permission) => permission.$['android:name'] ?? '')
-  .filter((name) => !NETWORK_PERMISSIONS.includes(name));
+const appPermissions = manifest['uses-permission'];
+const blockedPermissions = appPermissions
+  .filter((permission) => permission.$['tools:node'] === 'remove')
+  .map(getElementName);
+const otherPermissions = [
+  ...appPermissions.map(getElementName),
+  ...listLibraryPermissions(),
+].filter((name) => !NETWORK_PERMISSIONS.includes(name) && !blockedPermissions.includes(name));
 assert.deepEqual(
   otherPermissions,
   [],
