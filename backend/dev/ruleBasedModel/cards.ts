@@ -30,14 +30,19 @@ export function isFirstGuess({ assessment }: ContextCareer): boolean {
   return assessment.factors.every(({ score }) => score === null);
 }
 
+/** True when one of the career's reasons names the topic. */
+export function isCited({ label }: Topic, { assessment }: ContextCareer): boolean {
+  return assessment.reasons.some((reason) =>
+    ` ${reason} `.toLowerCase().includes(` ${label.toLowerCase()} `),
+  );
+}
+
 /** What the user said that speaks for the career, as verb phrases: "builds on your work as a cook". */
-function listEvidence({ profile }: Turn, { assessment }: ContextCareer): string[] {
-  const reasons = assessment.reasons.map((reason) => reason.toLowerCase());
+function listEvidence({ profile }: Turn, subject: ContextCareer): string[] {
+  const reasons = subject.assessment.reasons.map((reason) => reason.toLowerCase());
 
   function joinCitedLabels(topics: Topic[]): string {
-    const citedTopics = topics.filter(({ label }) =>
-      reasons.some((reason) => ` ${reason} `.includes(` ${label.toLowerCase()} `)),
-    );
+    const citedTopics = topics.filter((topic) => isCited(topic, subject));
     return joinWithAnd(citedTopics.slice(0, MAX_EVIDENCE_COUNT).map(formatTopic));
   }
 
@@ -45,7 +50,7 @@ function listEvidence({ profile }: Turn, { assessment }: ContextCareer): string[
     profile.interests.filter(({ fact }) => fact.category !== 'goals'),
   );
   const goals = joinCitedLabels(profile.interests.filter(({ fact }) => fact.category === 'goals'));
-  const job = profile.jobs.find((topic) => joinCitedLabels([topic]));
+  const job = profile.jobs.find((topic) => isCited(topic, subject));
   const studies = joinCitedLabels(profile.studies);
   const skills = joinCitedLabels(profile.skills);
   const traits = joinCitedLabels(profile.traits);
@@ -75,6 +80,16 @@ export function describeWork({ career }: ContextCareer): string {
 export function describeEvidence(turn: Turn, subject: ContextCareer): string {
   const phrases = listEvidence(turn, subject).slice(0, MAX_EVIDENCE_COUNT);
   return phrases.length > 0 ? `It ${phrases.join(', and ')}.` : '';
+}
+
+/** A dislike, broken limits and a salary cut. Empty when the career has none of them. */
+export function describeDrawbacks({ assessment }: ContextCareer): string {
+  const { isDisliked, mainGap, brokenLimits, salaryCut } = assessment;
+  return joinSentences(
+    isDisliked && mainGap,
+    ...brokenLimits.map(({ description }) => description),
+    salaryCut,
+  );
 }
 
 /** Each card cites evidence that no card above it cites, where it has any. */

@@ -8,9 +8,10 @@ import { draftCheckIn } from './replies/checkIn.ts';
 import { draftNotUnderstood } from './replies/clarification.ts';
 import { draftComparison } from './replies/comparison.ts';
 import { draftFit } from './replies/fit.ts';
-import { draftMemoryAnswer, draftStatementAnswer } from './replies/memory.ts';
+import { draftMemoryAnswer } from './replies/memory.ts';
 import { draftPlan } from './replies/plan.ts';
 import { draftIdentityAnswer, draftSmallTalk } from './replies/smallTalk.ts';
+import { draftStatementAnswer, isPlainStatement } from './replies/statements.ts';
 import { draftSuggestions } from './replies/suggestions.ts';
 import type { ReplyDraft } from './replyDraft.ts';
 import { createTurn, type Turn } from './turn.ts';
@@ -32,8 +33,9 @@ function draftReply(turn: Turn): ReplyDraft {
     draftIdentityAnswer(turn) ??
     draftAdvice(turn) ??
     draftCheckIn(turn) ??
-    draftStatementAnswer(turn) ??
+    (isPlainStatement(turn) ? draftStatementAnswer(turn) : null) ??
     draftCareerAnswer(turn) ??
+    draftStatementAnswer(turn) ??
     draftSmallTalk(turn) ??
     draftNotUnderstood(turn)
   );

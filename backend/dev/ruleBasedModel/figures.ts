@@ -1,4 +1,4 @@
-import { EDUCATION_PHRASES } from '../../src/domain/careers/education.ts';
+import { describeEntryEducation } from '../../src/domain/careers/education.ts';
 import {
   formatSalary,
   NATIONAL_REGION,
@@ -29,15 +29,17 @@ export function formatMedian({ salary }: ContextCareer): string {
 /** "jobs up 9.2% by 2035" */
 export function formatGrowth({ career }: ContextCareer, { release }: Turn): string {
   const { growthPercent } = career.figures;
+  if (growthPercent === 0) return `jobs level through ${release.projectionEndYear}`;
   return `jobs ${growthPercent < 0 ? 'down' : 'up'} ${Math.abs(growthPercent)}% by ${release.projectionEndYear}`;
 }
 
 /** "usually needs an apprenticeship" */
-export function formatEntryRequirement({ career: { figures } }: ContextCareer): string {
+export function formatEntryRequirement({ career }: ContextCareer): string {
+  const { figures } = career;
   const requirement =
     figures.trainingLevel === 'apprenticeship'
       ? 'an apprenticeship'
-      : EDUCATION_PHRASES[figures.educationLevel];
+      : describeEntryEducation(career);
   return `usually needs ${requirement}${figures.experienceLevel === 'none' ? '' : ' plus experience'}`;
 }
 

@@ -14,6 +14,8 @@ export const FACTOR_QUESTIONS: Record<FactorName, string> = {
   personality: 'How would a friend describe you in two or three words?',
 };
 
+export const SUGGESTION_OFFER = 'Want me to suggest a few careers?';
+
 const RESEARCH_STEPS = [
   'Read a few local job postings to see how this holds where you live.',
   'If it still appeals, save it in Careers so you can compare it later.',
@@ -41,6 +43,17 @@ export function askForMissingFact(turn: Turn): OptionalText {
     .filter((name) => !isFactorKnown(turn, name))
     .map((name) => FACTOR_QUESTIONS[name]);
   return findUnusedSentence(turn, ...questions);
+}
+
+export function askOrOfferSuggestions(turn: Turn): string {
+  return askForMissingFact(turn) || SUGGESTION_OFFER;
+}
+
+/** True when the previous reply asked one of `FACTOR_QUESTIONS`. */
+export function isAwaitingFact({ earlierReplies }: Turn): boolean {
+  return Object.values(FACTOR_QUESTIONS).some((question) =>
+    earlierReplies.at(-1)?.text.includes(question),
+  );
 }
 
 export function hasPlan({ plan, earlierReplies }: Turn, subject: ContextCareer): boolean {

@@ -51,15 +51,13 @@ export function listSubjects(turn: Turn): ContextCareer[] {
   );
 }
 
-/** Of several subjects, keeps the one that the previous reply offered to go on with. */
-export function narrowSubjects(
-  { earlierReplies }: Turn,
-  subjects: ContextCareer[],
-): ContextCareer[] {
-  const offered = subjects.find(
+/** The one career that the message is about. Of several, the one that the previous reply offered. */
+export function findOnlySubject(turn: Turn): ContextCareer | undefined {
+  const subjects = listSubjects(turn);
+  if (subjects.length === 1) return subjects[0];
+  return subjects.find(
     (subject) =>
       subject.relation === 'discussed' &&
-      earlierReplies.at(-1)?.text.includes(`${formatRole(subject)}?`),
+      turn.earlierReplies.at(-1)?.text.includes(`${formatRole(subject)}?`),
   );
-  return offered ? [offered] : subjects;
 }

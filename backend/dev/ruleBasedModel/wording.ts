@@ -1,11 +1,18 @@
 import type { Topic } from '../../src/domain/matching/facts/topics.ts';
-import { formatJobTitle, lowerCaseWords } from '../../src/domain/matching/wording.ts';
+import {
+  capitalizeFirstLetter,
+  formatJobTitle,
+  lowerCaseWords,
+} from '../../src/domain/matching/wording.ts';
 import type { ContextCareer } from '../../src/domain/replies/replyContext.ts';
 import type { OptionalText } from './replyDraft.ts';
 
 // en-GB omits the comma before the last item, as the app's own text does.
 const conjunctionFormat = new Intl.ListFormat('en-GB');
 const disjunctionFormat = new Intl.ListFormat('en-GB', { type: 'disjunction' });
+
+/** Text in sentence case, unlike a name such as "Certified Bookkeeper" or "Cisco CCNP". */
+const COMMON_NOUN_PATTERN = /^(?:A|[A-Z][a-z’,-]+)(?: (?![A-Z][a-z])\S+)*(?<![A-Z+])$|^\w+’s /;
 
 export function joinSentences(...sentences: OptionalText[]): string {
   return sentences.filter(Boolean).join(' ');
@@ -28,14 +35,28 @@ export function lowerCaseFirstLetter(text: string): string {
   return text.replace(/^[A-Z](?![A-Z&])/, (letter) => letter.toLowerCase());
 }
 
+/** A skill or a requirement's title, as it is written inside a sentence. */
+export function formatTerm(term: string): string {
+  return COMMON_NOUN_PATTERN.test(term) ? lowerCaseFirstLetter(term) : term;
+}
+
+function getTitle({ career, userJobTitle }: ContextCareer): string {
+  return userJobTitle ?? career.title;
+}
+
 /** "registered nurse" */
-export function formatName({ career }: ContextCareer): string {
-  return lowerCaseWords(career.title);
+export function formatName(subject: ContextCareer): string {
+  return lowerCaseWords(getTitle(subject));
+}
+
+/** "Registered nurse" */
+export function formatTitle(subject: ContextCareer): string {
+  return capitalizeFirstLetter(getTitle(subject));
 }
 
 /** "a registered nurse" */
-export function formatRole({ career }: ContextCareer): string {
-  return formatJobTitle(career.title);
+export function formatRole(subject: ContextCareer): string {
+  return formatJobTitle(getTitle(subject));
 }
 
 /** The topic's label, as it follows "interest in": "design", "being an electrician". */

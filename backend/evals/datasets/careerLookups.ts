@@ -3,10 +3,7 @@ import { findMentionedCareers } from '../../src/domain/search/findMentionedCaree
 import { searchCareers } from '../../src/domain/search/searchCareers.ts';
 import type { SearchIndex } from '../../src/domain/search/searchIndex.ts';
 import { getPhraseKey } from '../../src/domain/search/words.ts';
-import type { CareerRecord } from '../../src/schemas/catalog.ts';
-import { measureShare, readDataset, type Measurement } from './dataset.ts';
-
-const SOC_CODE_LENGTH = '29-1141'.length;
+import { hasExpectedCareer, measureShare, readDataset, type Measurement } from './dataset.ts';
 
 const socCodesSchema = z.array(z.string());
 const writtenTitleSchema = z.object({ title: z.string(), expectedSocCodes: socCodesSchema });
@@ -16,10 +13,6 @@ const officialTitleSchema = z
 const questionSchema = z.object({ text: z.string(), expectedSocCodes: socCodesSchema });
 
 type TitleRow = z.infer<typeof writtenTitleSchema>;
-
-function hasExpectedCareer(careers: CareerRecord[], expectedSocCodes: string[]): boolean {
-  return careers.some(({ id }) => expectedSocCodes.includes(id.slice(0, SOC_CODE_LENGTH)));
-}
 
 function measureRanks(name: string, rows: TitleRow[], index: SearchIndex): Measurement[] {
   const results = rows.map((row) => ({ ...row, careers: searchCareers(index, row.title) }));

@@ -1,6 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { z } from 'zod';
+import type { CareerRecord } from '../../src/schemas/catalog.ts';
+
+const SOC_CODE_LENGTH = '29-1141'.length;
 
 export interface Measurement {
   name: string;
@@ -26,6 +29,10 @@ export async function readDataset<Row>(
   return lines.flatMap((line, lineIndex) =>
     line.trim() === '' ? [] : [parseRow(line, `${fileName} line ${lineIndex + 1}`, rowSchema)],
   );
+}
+
+export function hasExpectedCareer(careers: CareerRecord[], expectedSocCodes: string[]): boolean {
+  return careers.some(({ id }) => expectedSocCodes.includes(id.slice(0, SOC_CODE_LENGTH)));
 }
 
 export function formatShare(hitCount: number, rowCount: number): string {

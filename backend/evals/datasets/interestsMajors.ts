@@ -9,10 +9,9 @@ import {
   type InterestScores,
 } from '../../src/schemas/careerEnums.ts';
 import type { CareerRecord } from '../../src/schemas/catalog.ts';
-import { formatShare, readDataset, type Measurement } from './dataset.ts';
+import { formatShare, hasExpectedCareer, readDataset, type Measurement } from './dataset.ts';
 
 const RECOMMENDATION_COUNT = 10;
-const SOC_CODE_LENGTH = 7;
 /** Each score of the dataset is the sum of eight answers from 1 to 5. */
 const MIN_SCORE_SUM = 8;
 const MAX_SCORE_SUM = 40;
@@ -37,10 +36,6 @@ function recommendForGraduate({ matchingIndex }: Catalog, scores: InterestScores
   return recommendations.map(({ career }) => career);
 }
 
-function hasLinkedCareer(careers: CareerRecord[], socCodes: string[]): boolean {
-  return careers.some(({ id }) => socCodes.includes(id.slice(0, SOC_CODE_LENGTH)));
-}
-
 /** A hit is a career linked to the person's real major among those recommended from their scores. */
 export async function evaluateInterestsMajors(
   directory: string,
@@ -54,11 +49,13 @@ export async function evaluateInterestsMajors(
     return { careers: recommendForGraduate(catalog, scores), socCodes: major.socCodes };
   });
   const hitCount = rows.filter(({ careers, socCodes }) =>
-    hasLinkedCareer(careers, socCodes),
+    hasExpectedCareer(careers, socCodes),
   ).length;
   // Pairing every list with every major gives the mean over all shuffles, with no random seed.
   const shuffledHitCount = rows
-    .map(({ careers }) => rows.filter(({ socCodes }) => hasLinkedCareer(careers, socCodes)).length)
+    .map(
+      ({ careers }) => rows.filter(({ socCodes }) => hasExpectedCareer(careers, socCodes)).length,
+    )
     .reduce((sum, pairCount) => sum + pairCount / rows.length, 0);
   const distinctCareers = new Set(rows.flatMap(({ careers }) => careers));
   return [

@@ -18,7 +18,7 @@ Answer with one JSON object and nothing else; most messages give an empty list:
 - attribute and value: null, except for these:
   ageBand: one of ${ageBandSchema.options.join(', ')}
   region: where they live, as a US state such as "US-OH" or a country such as "US" or "GB"
-  educationLevel: the highest completed, one of ${educationLevelSchema.options.join(', ')}; "no degree" is high_school
+  educationLevel: the highest completed, one of ${educationLevelSchema.options.join(', ')}; "no degree" is high_school and "some college" is certificate
   currentJobTitle: the title of their current or most recent job
   minSalary: the least they would accept, as a number of US dollars a year; not what they earn now
   maxTrainingMonths: the longest they can train or study, as a number of months`;

@@ -9,7 +9,7 @@ import { COUNSELOR_RULES, INTENT_INSTRUCTIONS } from './counselorRules.ts';
 import { escapeTags, formatDataBlock, type PromptMessage } from './promptMessage.ts';
 
 function describeCareer(
-  { career, relation, salary, assessment, currentFitScore }: ContextCareer,
+  { career, relation, userJobTitle, salary, assessment, currentFitScore }: ContextCareer,
   context: ReplyContext,
 ): object {
   const { figures } = career;
@@ -17,6 +17,7 @@ function describeCareer(
     careerId: career.id,
     title: career.title,
     relation,
+    userJobTitle: userJobTitle ?? undefined,
     summary: career.summary,
     salary: { ...salary, region: getRegionName(salary.region) },
     nationalSalary: salary.region === NATIONAL_REGION ? undefined : figures.salary,
@@ -29,6 +30,7 @@ function describeCareer(
       computedEstimate: assessment.estimatedScore,
       scoreAlreadyShown: currentFitScore ?? undefined,
       mainGap: assessment.mainGap,
+      salaryCut: assessment.salaryCut ?? undefined,
       trainingMonthsNeeded: assessment.trainingMonths,
       brokenLimits: assessment.brokenLimits.map(({ description }) => description),
       isDisliked: assessment.isDisliked,

@@ -109,6 +109,14 @@ describe('composeReply', () => {
     expect(getReply(message).text).toContain(expectedText);
   });
 
+  it('leads a user who answers "idk" to suggestions', () => {
+    expect(runConversation(['hi', 'idk', 'animals'])[2].suggestions).toHaveLength(3);
+  });
+
+  it('asks the next question after a short answer that it cannot use', () => {
+    expect(runConversation(['hi', 'nope', 'homeschooled'])[2].text).toContain('most recent job');
+  });
+
   it('lists what it can do when it does not understand', () => {
     expect(getReply('tell me a joke').text).toMatch(/didn’t understand.*- Suggest careers/s);
   });

@@ -8,7 +8,9 @@ import {
 } from './conversationFixtures.ts';
 
 const SUGGEST = 'Suggest careers for me';
+const COMPARE = 'Help me compare Registered nurse and Nurse practitioner';
 const ONE_YEAR_LIMIT = createTypedFact('maxTrainingMonths', 12);
+const UNREACHABLE_SALARY = createTypedFact('minSalary', 900_000);
 
 describe('suggestions', () => {
   it('calls three cards a first guess when nothing is known', () => {
@@ -40,13 +42,28 @@ describe('suggestions', () => {
     expect(text).toContain('at least $60,000 a year and no more than 1 year of training');
   });
 
-  it('names the limit to relax, then suggests within the new one', () => {
-    const facts = [createTypedFact('minSalary', 900_000)];
+  it('names the limit to relax', () => {
+    expect(getReply(SUGGEST, { facts: [UNREACHABLE_SALARY] })).toMatchObject({
+      text: expect.stringContaining('salary minimum is the limit to relax'),
+      suggestions: null,
+    });
+  });
 
-    expect(runConversation([SUGGEST, 'ok 50k'], { facts })).toMatchObject([
-      { text: expect.stringContaining('salary minimum is the limit to relax'), suggestions: null },
-      { text: expect.stringContaining('$50,000'), suggestions: { length: 3 } },
-    ]);
+  it('suggests within a relaxed limit', () => {
+    const [, reply] = runConversation([SUGGEST, 'ok 50k'], { facts: [UNREACHABLE_SALARY] });
+
+    expect(reply).toMatchObject({
+      text: expect.stringContaining('$50,000'),
+      suggestions: { length: 3 },
+    });
+  });
+
+  it('answers facts and an open question with suggestions', () => {
+    const reply = getReply(
+      'hey im 17, i like video games and drawing but im bad at math. what should i do after high school',
+    );
+
+    expect(listCardTitles(reply)).toContain('Video game designer');
   });
 
   it('asks for no fact that is known', () => {
@@ -76,10 +93,25 @@ describe('fit', () => {
     );
   });
 
-  it('invites an unknown factor and uses the answer', () => {
-    const [question, answer] = runConversation(['How well do I fit Veterinarian?', 'animals']);
+  it('states a large salary cut beside the main gap', () => {
+    expect(getReply('How well do I fit Medical assistant?', { facts: NURSE_FACTS }).text).toMatch(
+      /certificate.*53% lower/,
+    );
+  });
 
-    expect(question.text).toContain('What do you enjoy');
+  it('names the unknown factors instead of ruling out a gap', () => {
+    expect(getReply('I’m a barista. How well do I fit Cashier?').text).toContain(
+      'leaves out your interests, personality and education',
+    );
+  });
+
+  it('invites an unknown factor', () => {
+    expect(getReply('How well do I fit Veterinarian?').text).toContain('What do you enjoy');
+  });
+
+  it('uses the answer about an unknown factor', () => {
+    const [, answer] = runConversation(['How well do I fit Veterinarian?', 'animals']);
+
     expect(answer.suggestions).toMatchObject([{ title: 'Veterinarian', isFirstGuess: false }]);
   });
 
@@ -89,10 +121,17 @@ describe('fit', () => {
 });
 
 describe('advancement', () => {
-  it('gives the levels, and next roles with their salary differences', () => {
+  it('gives the levels of the current career', () => {
+    expect(getReply('How do I advance?', { facts: NURSE_FACTS }).text).toContain('Charge nurse');
+  });
+
+  it('calls the job by the user’s own title', () => {
+    expect(getReply('im a barista. how do i advance').text).toContain('move up as a barista');
+  });
+
+  it('gives next roles with their salary differences', () => {
     const reply = getReply('How do I advance?', { facts: NURSE_FACTS });
 
-    expect(reply.text).toContain('Charge nurse');
     expect(reply.suggestions).toContainEqual(
       expect.objectContaining({
         title: 'Nurse practitioner',
@@ -122,15 +161,18 @@ describe('advancement', () => {
 });
 
 describe('comparison', () => {
-  it('quotes each career and recommends one that is not the current role', () => {
-    const reply = getReply('Help me compare Registered nurse and Nurse practitioner', {
-      facts: NURSE_FACTS,
-    });
+  it('quotes each career', () => {
+    const reply = getReply(COMPARE, { facts: NURSE_FACTS });
 
     expect(reply.sources.map(({ title }) => title)).toEqual([
       'Registered nurse',
       'Nurse practitioner',
     ]);
+  });
+
+  it('recommends a career that is not the current role', () => {
+    const reply = getReply(COMPARE, { facts: NURSE_FACTS });
+
     expect(reply.text).toMatch(/nurse practitioner first.*trade-off/);
   });
 

@@ -18,12 +18,24 @@ describe('plans', () => {
       'Nurse practitioner',
       NURSE_FACTS,
       'Become a nurse practitioner',
-      'Master’s degree in nursing',
+      'options for a master’s degree in nursing',
     ],
-    ['Registered nurse', NURSE_FACTS, 'Move up as a registered nurse', 'Ask your manager'],
+    ['Registered nurse', NURSE_FACTS, 'Move up as a registered nurse', 'a move to specialty nurse'],
     ['Electrician', [], 'Become an electrician', 'electrician apprenticeships'],
     ['Chef', [], 'Become a chef', 'one step below'],
-    ['Receptionist', [], 'Become a receptionist', 'Rewrite your résumé'],
+    ['Welder', [], 'Become a welder', 'Practice MIG welding'],
+    [
+      'Health services manager',
+      NURSE_FACTS,
+      'Become a health services manager',
+      'Rewrite your résumé',
+    ],
+    [
+      'Bookkeeper',
+      [{ category: 'experience', text: 'former bookkeeper' }],
+      'Work again as a bookkeeper',
+      'what has changed',
+    ],
     [
       'Lawyer',
       [createTypedFact('educationLevel', 'high_school')],
@@ -45,14 +57,25 @@ describe('plans', () => {
     );
   });
 
-  it('asks which of several cards to plan for, then plans for the answer', () => {
-    const [cards, question, answer] = runConversation([
+  it('leaves out a license and experience that the user has', () => {
+    const { plan } = getReply('Make a plan for Nursing instructor', { facts: NURSE_FACTS });
+
+    expect(plan.steps.filter(({ text }) => /license|nursing practice/.test(text))).toEqual([]);
+  });
+
+  it('asks which of several cards to plan for', () => {
+    const [, question] = runConversation(['Suggest careers for me', 'make a plan']);
+
+    expect(question.text).toContain('Which career');
+  });
+
+  it('plans for the card that the user then picks', () => {
+    const [cards, , answer] = runConversation([
       'Suggest careers for me',
       'make a plan',
       'the last one',
     ]);
 
-    expect(question.text).toContain('Which career');
     expect(answer.plan.title.toLowerCase()).toContain(cards.suggestions[2].title.toLowerCase());
   });
 });

@@ -1,9 +1,9 @@
 import { describeAdditionalRequirement } from '../../../src/domain/careers/nextRoles.ts';
 import type { ContextCareer } from '../../../src/domain/replies/replyContext.ts';
-import type { CareerLevel, CareerRecord } from '../../../src/schemas/catalog.ts';
 import type { ModelSuggestion } from '../../../src/schemas/modelOutput.ts';
-import { createCard, MAX_CARD_COUNT, sortByFit } from '../cards.ts';
+import { createCard, describeDrawbacks, MAX_CARD_COUNT, sortByFit } from '../cards.ts';
 import { describeRegionCaveat, describeSalaryDifference } from '../figures.ts';
+import { listHigherLevels } from '../levels.ts';
 import { FACTOR_QUESTIONS, suggestNextStep } from '../nextSteps.ts';
 import type { ReplyDraft } from '../replyDraft.ts';
 import type { Turn } from '../turn.ts';
@@ -13,7 +13,7 @@ import { formatRequirements } from './careerAnswers.ts';
 const MANAGER_STEP =
   'This week, ask your manager what the next level takes, and write the answer down.';
 
-const GENERAL_ADVICE = formatBullets([
+const PROMOTION_ADVICE = formatBullets([
   'Take on one piece of the job above yours',
   'Keep a record of results, with numbers',
   'If no opening is coming, look at other employers',
@@ -42,25 +42,10 @@ function draftMove(
     paragraphs: [
       `Moving ${current ? `from ${formatName(current)}` : 'up'} to ${formatName(goal)} usually takes:`,
       formatRequirements(goal.career.requirements),
-      joinSentences(
-        ...goal.assessment.brokenLimits.map(({ description }) => description),
-        suggestNextStep(turn, goal),
-      ),
+      joinSentences(describeDrawbacks(goal), suggestNextStep(turn, goal)),
     ],
     suggestions: current && [createNextRoleCard(turn, current, goal)],
   };
-}
-
-/** Skips the entry level, and every level up to the one that the career or `jobTitle` names. */
-function listHigherLevels({ title, levels }: CareerRecord, jobTitle: string | null): CareerLevel[] {
-  const ownIndex = levels
-    .slice(0, -1)
-    .findLastIndex((level) =>
-      [title, jobTitle].some((ownTitle) =>
-        ownTitle?.toLowerCase().endsWith(level.title.toLowerCase()),
-      ),
-    );
-  return levels.slice(Math.max(ownIndex, 0) + 1);
 }
 
 function draftLevels(turn: Turn, current: ContextCareer): ReplyDraft {
@@ -69,13 +54,13 @@ function draftLevels(turn: Turn, current: ContextCareer): ReplyDraft {
     ({ assessment }) => !assessment.isDisliked && assessment.brokenLimits.length === 0,
   );
   const shownRoles = sortByFit(suitableRoles.slice(0, MAX_CARD_COUNT));
-  const levels = listHigherLevels(current.career, turn.profile.currentJobTitle).map(
+  const levels = listHigherLevels(current).map(
     ({ title, requirement }) => `**${title}.** ${requirement}`,
   );
   return {
     paragraphs: [
       `Here’s how you can move up as ${formatRole(current)}:`,
-      formatBullets(levels) || GENERAL_ADVICE,
+      formatBullets(levels) || PROMOTION_ADVICE,
       joinSentences(
         shownRoles.length > 0 &&
           `For a bigger change, look at the ${shownRoles.length > 1 ? 'roles' : 'role'} below.`,
@@ -101,7 +86,7 @@ export function draftAdvancement(turn: Turn): ReplyDraft {
   return {
     paragraphs: [
       'I have no data on your job title, but promotions work much the same way everywhere:',
-      GENERAL_ADVICE,
+      PROMOTION_ADVICE,
       MANAGER_STEP,
     ],
   };

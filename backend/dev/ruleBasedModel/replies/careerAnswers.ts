@@ -1,12 +1,11 @@
 import { compareEducationLevels } from '../../../src/domain/careers/education.ts';
 import { describeGrowth, getGrowthOutlook } from '../../../src/domain/careers/growth.ts';
-import { lowerCaseWords } from '../../../src/domain/matching/wording.ts';
 import { getRegionName } from '../../../src/domain/regions/regions.ts';
 import type { ContextCareer } from '../../../src/domain/replies/replyContext.ts';
 import { formatCount, formatDuration } from '../../../src/domain/text/text.ts';
 import type { GrowthOutlook } from '../../../src/schemas/careerEnums.ts';
 import type { Requirement } from '../../../src/schemas/catalog.ts';
-import { describeEvidence, describeWork } from '../cards.ts';
+import { describeDrawbacks, describeEvidence, describeWork } from '../cards.ts';
 import {
   describeRegionCaveat,
   formatEntryRequirement,
@@ -20,6 +19,7 @@ import {
   formatBullets,
   formatName,
   formatRole,
+  formatTerm,
   joinSentences,
   joinWithAnd,
   lowerCaseFirstLetter,
@@ -37,8 +37,11 @@ function describeMedian(subject: ContextCareer): string {
   return `The ${formatRegion(salary.region)} median for ${formatRole(subject)} is ${formatFigure(salary, 'median')}.`;
 }
 
-function describeGroupCaveat({ career: { figures } }: ContextCareer): OptionalText {
-  return figures.blsGroupTitle && `These figures cover the wider group “${figures.blsGroupTitle}”.`;
+function describeGroupCaveat(subject: ContextCareer): OptionalText {
+  const { title, figures } = subject.career;
+  const isOtherTitle = formatName(subject).toLowerCase() !== title.toLowerCase();
+  const groupTitle = figures.blsGroupTitle ?? (isOtherTitle && figures.officialTitle);
+  return groupTitle && `These figures cover the wider group “${groupTitle}”.`;
 }
 
 export function formatRequirements(requirements: Requirement[]): string {
@@ -52,16 +55,37 @@ export function formatAiExposure({ career: { figures } }: ContextCareer): string
 }
 
 export function formatSkills({ career }: ContextCareer): string {
-  return joinWithAnd(career.skills.map(lowerCaseWords));
+  return joinWithAnd(career.skills.map(formatTerm));
+}
+
+export function formatTrainingTime({ assessment: { trainingMonths } }: ContextCareer): string {
+  return trainingMonths > 0
+    ? `about ${formatDuration(trainingMonths)} of training from where you are`
+    : 'no long training needed';
+}
+
+export function formatEducation({ career }: ContextCareer): string {
+  return career.requirements
+    .filter(({ kind }) => kind === 'education')
+    .map(({ title, detail }) => `${formatTerm(title)}. ${detail}`)
+    .join('; ');
+}
+
+export function formatDailyTask({ career }: ContextCareer): string {
+  return lowerCaseFirstLetter(career.dailyTasks[0] ?? career.summary);
 }
 
 export function describeSalary(subject: ContextCareer, turn: Turn): OptionalText[] {
   const { salary } = subject;
   const { region } = turn.profile;
   const lacksStateFigure = region?.startsWith('US-') && region !== salary.region;
+  const beginnerNote = subject.userJobTitle
+    ? ''
+    : ', which is closer to what you would see at first';
   return [
-    `${describeMedian(subject)} The lowest-paid tenth earn under ${formatFigure(salary, 'low')}, which is closer to what you would see at first. The top tenth start at ${formatFigure(salary, 'high')}.`,
+    `${describeMedian(subject)} The lowest-paid tenth earn under ${formatFigure(salary, 'low')}${beginnerNote}. The top tenth start at ${formatFigure(salary, 'high')}.`,
     joinSentences(
+      subject.assessment.salaryCut,
       describeGroupCaveat(subject),
       region && lacksStateFigure && `I have no data for ${getRegionName(region)} alone.`,
       describeRegionCaveat(turn),
@@ -140,8 +164,12 @@ export function describeEntry(subject: ContextCareer, { profile, text }: Turn): 
 export function describeDegree(subject: ContextCareer, turn: Turn): OptionalText[] {
   const needsDegree =
     compareEducationLevels(subject.career.figures.educationLevel, 'certificate') > 0;
+  const isDegreeHeld =
+    turn.profile.educationLevel !== null && subject.assessment.trainingMonths === 0;
   return [
-    needsDegree ? 'Most employers expect a degree.' : 'You don’t usually need a degree.',
+    needsDegree
+      ? `Most employers expect a degree${isDegreeHeld ? ', and yours should be enough' : ''}.`
+      : 'You don’t usually need a degree.',
     ...describeEntry(subject, turn),
   ];
 }
@@ -179,7 +207,7 @@ export function describeOverview(subject: ContextCareer, turn: Turn): OptionalTe
     joinSentences(
       `The ${formatRegion(salary.region)} median is ${formatFigure(salary, 'median')}, with ${formatGrowth(subject, turn)}.`,
       `A new ${formatName(subject)} ${formatEntryRequirement(subject)}.`,
-      ...subject.assessment.brokenLimits.map(({ description }) => description),
+      describeDrawbacks(subject),
       describeGroupCaveat(subject),
       describeRegionCaveat(turn),
     ),

@@ -6,15 +6,18 @@ import { suggestNextStep } from '../nextSteps.ts';
 import type { OptionalText, ReplyDraft } from '../replyDraft.ts';
 import { listSubjects, namesUnlistedCareer } from '../subjects.ts';
 import { findUnusedSentence, type Turn } from '../turn.ts';
-import { formatBullets, lowerCaseFirstLetter } from '../wording.ts';
+import { formatBullets, formatTitle, lowerCaseFirstLetter } from '../wording.ts';
 import * as answers from './careerAnswers.ts';
 import { askForCareer } from './clarification.ts';
 
 interface QuestionTopic {
   pattern: RegExp;
   describeCareer(subject: ContextCareer, turn: Turn): OptionalText[];
+  summaryIntroduction?: string;
   /** One line of an answer about several careers. */
   summarizeCareer?(subject: ContextCareer, turn: Turn): string;
+  /** Replaces the usual next step. */
+  suggestFollowUp?(subject: ContextCareer, turn: Turn): OptionalText;
 }
 
 /** A longer message without a career is more likely about something else. */
@@ -35,10 +38,13 @@ const QUESTION_TOPICS: QuestionTopic[] = [
     pattern: /\b(ai|automat(ed|ion)|robots?|chatgpt|obsolete)\b(?! engineer)/,
     describeCareer: answers.describeAiExposure,
     summarizeCareer: answers.formatAiExposure,
+    suggestFollowUp: ({ career }, turn) =>
+      career.figures.aiExposure?.endsWith('high') &&
+      findUnusedSentence(turn, 'Want me to suggest careers that are safer from AI?'),
   },
   {
     pattern:
-      /\b(pays?|paid|paying|salar(y|ies)|wages?|earn\w*|income|money)\b|\b(what|wat|much) (\S+ ){1,5}mak(es?|ing)\b/,
+      /\b(pays?|paid|paying|salar(y|ies)|wages?|earn\w*|income|money)\b|\b(whats?|wat|much) (\S+ ){1,5}mak(es?|ing)\b/,
     describeCareer: answers.describeSalary,
     summarizeCareer: formatMedian,
   },
@@ -50,7 +56,7 @@ const QUESTION_TOPICS: QuestionTopic[] = [
   },
   { pattern: /\b(licen[sc]\w+|certif\w+|certs?)\b/, describeCareer: answers.describeLicense },
   {
-    pattern: /\b(need|without|require) (\S+ ){0,3}(degree|college)\b/,
+    pattern: /\b(need|without|require|have to) (\S+ ){0,3}(degree|college|school)\b/,
     describeCareer: answers.describeDegree,
     summarizeCareer: formatEntryRequirement,
   },
@@ -63,14 +69,27 @@ const QUESTION_TOPICS: QuestionTopic[] = [
     pattern:
       /\b(stress\w*|hours|balance|remote\w*|from home|dangerous|difficult|challenges|(it|job) (hard|boring|fun)|downsides?|cons|worst part)\b/,
     describeCareer: answers.describeConditions,
+    summaryIntroduction:
+      'I have no data on hours, stress or remote work, but a typical task gives a clue:',
+    summarizeCareer: answers.formatDailyTask,
   },
   {
     pattern: /\b((typical|normal|average|a|the) day|day[ -](to|in)|daily|it like)\b/,
     describeCareer: answers.describeTypicalDay,
   },
   {
+    pattern: /\b(major|study)\b/,
+    describeCareer: answers.describeEntry,
+    summarizeCareer: answers.formatEducation,
+  },
+  {
+    pattern: /\bhow (long|many years)\b/,
+    describeCareer: answers.describeEntry,
+    summarizeCareer: answers.formatTrainingTime,
+  },
+  {
     pattern:
-      /\b(becom(e|ing)|(get|break)(ting)? (in|into|hired|started)|start as|(want|wanna|how) (to )?be|how (long|many years)|(does|would) it take|do (i|you|u) need|degree|school(ing)? (for|do)|education|qualif\w+|requirements?|major|study|training)\b/,
+      /\b(becom(e|ing)|(get|break)(ting)? (back )?(in|into|hired|started)|(start|(can|i) work) as|(want|wanna|how) (to )?be|(does|would) it take|do (i|you|u) need|degree|school(ing)? (for|do)|education|qualif\w+|requirements?|training|trade school|first step|where do i start)\b/,
     describeCareer: answers.describeEntry,
     summarizeCareer: formatEntryRequirement,
   },
@@ -82,7 +101,7 @@ const QUESTION_TOPICS: QuestionTopic[] = [
   {
     pattern: /^(but )?why\b( (that|this|these|those|the|did you|do you|tho)\b|\W*$)/,
     describeCareer: (subject, turn) => [
-      `**${subject.career.title}:** ${answers.describeReasons(subject, turn)}`,
+      `**${formatTitle(subject)}:** ${answers.describeReasons(subject, turn)}`,
     ],
     summarizeCareer: answers.describeReasons,
   },
@@ -103,12 +122,14 @@ function findRepeatedTopics({ text, history, earlierReplies }: Turn): QuestionTo
     SAME_QUESTION_PATTERN.test(text) ||
     earlierReplies.at(-1)?.text.startsWith(WHICH_CAREER_QUESTION);
   if (!isRepeated) return [];
-  return (
-    history
-      .filter(({ role }) => role === 'user')
-      .map((message) => findTopics(normalizeRequest(message.text)))
-      .findLast(({ length }) => length > 0) ?? []
-  );
+  const earlierQuestion = history
+    .slice(0, -1)
+    .filter(({ role }) => role === 'user')
+    .map((message) => normalizeRequest(message.text))
+    .findLast(
+      (question) => !SAME_QUESTION_PATTERN.test(question) || findTopics(question).length > 0,
+    );
+  return findTopics(earlierQuestion ?? '');
 }
 
 function draftSummaries(
@@ -120,11 +141,11 @@ function draftSummaries(
   if (summarizers.length === 0) return askForCareer(turn, WHICH_CAREER_QUESTION, subjects);
   const lines = subjects.map(
     (subject) =>
-      `**${subject.career.title}:** ${summarizers.map((summarizeCareer) => summarizeCareer(subject, turn)).join(', ')}`,
+      `**${formatTitle(subject)}:** ${summarizers.map((summarizeCareer) => summarizeCareer(subject, turn)).join(', ')}`,
   );
   return {
     paragraphs: [
-      'Here’s each of them:',
+      topics[0]?.summaryIntroduction ?? 'Here’s each of them:',
       formatBullets(lines),
       findUnusedSentence(turn, 'Want me to compare them in full?') ||
         'Name one and I’ll go deeper.',
@@ -158,7 +179,7 @@ export function draftCareerAnswer(turn: Turn): ReplyDraft | null {
     paragraphs: [
       isUnanswered && 'I can’t answer that exact question, but here’s what I know.',
       ...topics.flatMap((topic) => topic.describeCareer(subject, turn)),
-      suggestNextStep(turn, subject),
+      topics[0]?.suggestFollowUp?.(subject, turn) || suggestNextStep(turn, subject),
     ],
   };
 }

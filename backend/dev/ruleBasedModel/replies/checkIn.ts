@@ -13,9 +13,9 @@ const INTRODUCTION_TIP =
   'Ask a coworker, teacher or friend for one introduction, and request just 20 minutes.';
 
 const STEP_TIPS: [RegExp, string][] = [
-  [/shadow|ask a senior|talk to/i, INTRODUCTION_TIP],
+  [/shadow|^ask (an?|two) |talk to/i, INTRODUCTION_TIP],
   [
-    /licens|credential/i,
+    /licens|credential|certification/i,
     'Go straight to the issuing body’s own site, and note the hours, exam and fees.',
   ],
   [
@@ -24,8 +24,8 @@ const STEP_TIPS: [RegExp, string][] = [
   ],
   [/^apply/i, 'Put the deadlines in your calendar and work backward from the earliest.'],
   [
-    /program|apprenticeship/i,
-    'Compare total cost, schedule and how many people finish and find work.',
+    /program|apprenticeship|^compare the cost/i,
+    'Ask each one how many people finish and find work.',
   ],
   [/résumé|results/i, 'Start each line with a verb and end it with a result.'],
   [/reference/i, 'Pick people who have seen your work up close, and give them a month’s notice.'],

@@ -1,8 +1,9 @@
 import type { ContextCareer } from '../../../src/domain/replies/replyContext.ts';
+import { askOrOfferSuggestions, isAwaitingFact } from '../nextSteps.ts';
 import type { ReplyDraft } from '../replyDraft.ts';
-import { namesUnlistedCareer } from '../subjects.ts';
+import { findOnlySubject, namesUnlistedCareer } from '../subjects.ts';
 import { findUnusedSentence, type Turn } from '../turn.ts';
-import { formatBullets, formatName, joinWithOr } from '../wording.ts';
+import { formatBullets, formatName, formatRole, joinWithOr } from '../wording.ts';
 
 export const CAPABILITY_LIST = formatBullets([
   'Suggest careers from what you enjoy',
@@ -11,6 +12,8 @@ export const CAPABILITY_LIST = formatBullets([
   'Show how to advance, and make a plan',
   'Help with résumés, interviews and negotiating',
 ]);
+
+const SHORT_ANSWER_PATTERN = /^\w+(,? \w+){0,2}$/;
 
 const UNLISTED_CAREER_DRAFT: ReplyDraft = {
   paragraphs: [
@@ -34,7 +37,22 @@ export function askForCareer(
   };
 }
 
+/** Goes on with the open question or the discussed career, where there is one. */
 export function draftNotUnderstood(turn: Turn): ReplyDraft {
+  if (isAwaitingFact(turn) && SHORT_ANSWER_PATTERN.test(turn.text))
+    return {
+      paragraphs: [
+        `I can’t match that to any career, so let’s move on. ${askOrOfferSuggestions(turn)}`,
+      ],
+    };
+  const subject = findOnlySubject(turn);
+  const careerHint =
+    subject &&
+    findUnusedSentence(
+      turn,
+      `Sorry, I didn’t understand that. I can tell you the pay, outlook, typical day or way in for ${formatRole(subject)}, or suggest other careers.`,
+    );
+  if (careerHint) return { paragraphs: [careerHint] };
   const examples = turn.counselor.starterQuestions.map((question) => `Try “${question}”`);
   return {
     paragraphs: [

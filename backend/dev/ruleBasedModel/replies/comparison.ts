@@ -1,6 +1,6 @@
 import { getMedianDifference } from '../../../src/domain/careers/salary.ts';
 import type { ContextCareer } from '../../../src/domain/replies/replyContext.ts';
-import { describeEvidence, getFitScore, isFirstGuess } from '../cards.ts';
+import { describeDrawbacks, describeEvidence, getFitScore, isFirstGuess } from '../cards.ts';
 import {
   describeRegionCaveat,
   formatEntryRequirement,
@@ -14,12 +14,14 @@ import type { Turn } from '../turn.ts';
 import {
   formatBullets,
   formatName,
+  formatTitle,
   joinSentences,
   joinWithAnd,
   lowerCaseFirstLetter,
 } from '../wording.ts';
 
 const MAX_ADVANTAGE_COUNT = 2;
+const MIN_GROWTH_DIFFERENCE_PERCENT = 2;
 
 function listComparedCareers(turn: Turn): ContextCareer[] {
   if (turn.careers.length <= 2) return turn.careers;
@@ -32,7 +34,7 @@ function describeCareer(turn: Turn, subject: ContextCareer): string {
     subject.career === turn.profile.currentCareer
       ? 'your current role'
       : formatEntryRequirement(subject);
-  return `**${subject.career.title}:** ${formatMedian(subject)}, ${formatGrowth(subject, turn)}, ${entry}`;
+  return `**${formatTitle(subject)}:** ${formatMedian(subject)}, ${formatGrowth(subject, turn)}, ${entry}`;
 }
 
 /** Where `subject` beats `other`: "pays more and is growing faster". Empty when it does not. */
@@ -40,8 +42,8 @@ function describeAdvantages(subject: ContextCareer, other: ContextCareer): strin
   const advantages = [
     (getMedianDifference(other.salary, subject.salary) ?? 0) > 0 && 'pays more',
     subject.assessment.trainingMonths < other.assessment.trainingMonths && 'takes less training',
-    subject.career.figures.growthPercent > other.career.figures.growthPercent &&
-      'has the better outlook',
+    subject.career.figures.growthPercent - other.career.figures.growthPercent >=
+      MIN_GROWTH_DIFFERENCE_PERCENT && 'has the better outlook',
   ].filter((advantage) => advantage !== false);
   return joinWithAnd(advantages.slice(0, MAX_ADVANTAGE_COUNT));
 }
@@ -58,11 +60,10 @@ function rankOptions(options: ContextCareer[]): ContextCareer[] {
 }
 
 function describeTradeOff(best: ContextCareer, alternative: ContextCareer): OptionalText {
-  const { brokenLimits, isDisliked, mainGap } = best.assessment;
-  const drawback = brokenLimits[0]?.description ?? (isDisliked && mainGap);
-  if (drawback) return `One catch: ${lowerCaseFirstLetter(drawback)}`;
+  const drawback = describeDrawbacks(best);
+  if (drawback) return `The catch: ${lowerCaseFirstLetter(drawback)}`;
   if (alternative.assessment.brokenLimits.length > 0)
-    return `${alternative.career.title} breaks a limit you set.`;
+    return `${formatTitle(alternative)} breaks a limit you set.`;
   const advantages = describeAdvantages(alternative, best);
   return advantages && `The trade-off is that ${formatName(alternative)} ${advantages}.`;
 }
@@ -75,10 +76,10 @@ function draftSalaryRanking(turn: Turn, subjects: ContextCareer[]): ReplyDraft {
   return {
     paragraphs: [
       isComparable
-        ? `${highest.career.title} comes out ahead on pay:`
+        ? `${formatTitle(highest)} comes out ahead on pay:`
         : 'Hourly work is often not full-time, so these figures don’t compare directly:',
       formatBullets(
-        subjects.map((subject) => `**${subject.career.title}:** ${formatMedian(subject)}`),
+        subjects.map((subject) => `**${formatTitle(subject)}:** ${formatMedian(subject)}`),
       ),
       suggestNextStep(turn, highest),
     ],

@@ -12,9 +12,15 @@ import {
 } from '../cards.ts';
 import { askForMissingFact, hasPlan } from '../nextSteps.ts';
 import type { ReplyDraft } from '../replyDraft.ts';
-import { listSubjects, narrowSubjects } from '../subjects.ts';
+import { findOnlySubject, listSubjects } from '../subjects.ts';
 import type { Turn } from '../turn.ts';
-import { formatRole, joinSentences, lowerCaseFirstLetter } from '../wording.ts';
+import {
+  formatRole,
+  formatTitle,
+  joinSentences,
+  joinWithAnd,
+  lowerCaseFirstLetter,
+} from '../wording.ts';
 import { askForCareer } from './clarification.ts';
 
 const VERDICTS: Record<FitLabel, string> = {
@@ -24,7 +30,7 @@ const VERDICTS: Record<FitLabel, string> = {
 };
 
 function describeVerdict(turn: Turn, subject: ContextCareer): string {
-  const { title } = subject.career;
+  const title = formatTitle(subject);
   if (isFirstGuess(subject))
     return `I don’t know enough about you yet, so my score for **${title}** is a first guess.`;
   return joinSentences(
@@ -35,7 +41,7 @@ function describeVerdict(turn: Turn, subject: ContextCareer): string {
 }
 
 function describeGaps(subject: ContextCareer): string {
-  const { mainGap, brokenLimits, trainingMonths } = subject.assessment;
+  const { factors, mainGap, brokenLimits, salaryCut, trainingMonths } = subject.assessment;
   const isDurationStated = mainGap?.includes(formatDuration(trainingMonths));
   const limits = brokenLimits.map(({ name, description }) =>
     name === 'maxTrainingMonths' && isDurationStated
@@ -43,10 +49,16 @@ function describeGaps(subject: ContextCareer): string {
       : description,
   );
   if (isFirstGuess(subject)) return joinSentences(mainGap, ...limits);
-  return (
-    joinSentences(mainGap && `The main gap: ${lowerCaseFirstLetter(mainGap)}`, ...limits) ||
-    'I see no real gap.'
+  const gaps = joinSentences(
+    mainGap && `The main gap: ${lowerCaseFirstLetter(mainGap)}`,
+    ...limits,
+    salaryCut !== mainGap && salaryCut,
   );
+  if (gaps) return gaps;
+  const unknownNames = factors.filter(({ score }) => score === null).map(({ name }) => name);
+  return unknownNames.length > 0
+    ? `Nothing speaks against it so far, but the score leaves out your ${joinWithAnd(unknownNames)}.`
+    : 'I see no real gap.';
 }
 
 function suggestAction(turn: Turn, subject: ContextCareer): string {
@@ -59,10 +71,9 @@ function suggestAction(turn: Turn, subject: ContextCareer): string {
 }
 
 export function draftFit(turn: Turn): ReplyDraft {
-  const subjects = narrowSubjects(turn, listSubjects(turn));
-  const [subject] = subjects;
-  if (!subject || subjects.length > 1)
-    return askForCareer(turn, 'Which career should I check your fit for', subjects);
+  const subject = findOnlySubject(turn);
+  if (!subject)
+    return askForCareer(turn, 'Which career should I check your fit for', listSubjects(turn));
   return {
     paragraphs: [
       describeVerdict(turn, subject),

@@ -25,6 +25,28 @@ export const GENERAL_ADVICE: Advice[] = [
       'Start the list today. If it turns out to be the work itself, ask me to suggest other careers.',
   },
   {
+    pattern:
+      /\b(career|employment|resume|résumé|explain (the|a|my)) (gap|break)\b|\bgap (in|on) my\b/,
+    answer: 'A break is common, and one calm sentence covers it:',
+    tips: [
+      'List it with its dates, such as “Career break, family care”',
+      'Put anything recent above it: a class, volunteering or temporary work',
+      'In an interview, name it once and turn to what you can do now',
+    ],
+    nextStep: 'Write your one sentence today and say it out loud.',
+  },
+  {
+    pattern:
+      /\b(foreign (degree|diploma|credential)|my (home )?country|immigra\w+|new to (the us|america)|degree (is )?(from abroad|recognized|valid))/,
+    answer: 'Training from another country can count here, once employers can read it:',
+    tips: [
+      'Ask the licensing board or employer which credential evaluation it accepts',
+      'Describe your projects and results in US terms on your résumé',
+      'Take a related job that needs no license while you wait',
+    ],
+    nextStep: 'Request your transcripts this week, since they can take the longest.',
+  },
+  {
     pattern: /(\bresume|résumé|\bcv\b|\bcover letter)/,
     answer: 'A good résumé is quick to skim and aimed at one job:',
     tips: [
@@ -68,7 +90,7 @@ export const GENERAL_ADVICE: Advice[] = [
     nextStep: 'Want me to suggest careers that build on what you’ve done?',
   },
   {
-    pattern: /\btoo (old|late)\b|\b(career|employment) (gap|break)\b|\b(back|return\w*) to work\b/,
+    pattern: /\btoo (old|late)\b|\b(back|return\w*) to work\b/,
     answer:
       'It’s not too late. People start again at every age, and what matters is the time and money the move takes:',
     tips: [
@@ -80,10 +102,10 @@ export const GENERAL_ADVICE: Advice[] = [
   },
   {
     pattern:
-      /\b(scholarships?|financial aid|student (loans?|debt)|tuition|afford (\S+ ){0,4}(school|college)|pay for (\S+ )?(school|college|it)|cost\b(?! estimator))/,
+      /\b(scholarships?|gi bill|financial aid|student (loans?|debt)|tuition|afford (\S+ ){0,4}(school|college)|pay for (\S+ )?(school|college|it)|cost\b(?! estimator))/,
     answer: 'I have no data on what programs cost, but there’s a good order for paying:',
     tips: [
-      'Grants and scholarships first; in the US, file the FAFSA',
+      'Grants, scholarships and any veterans’ benefits first; in the US, file the FAFSA',
       'Then employer tuition support or a paid apprenticeship',
       'Loans last, and less in total than you expect to earn in your first year',
     ],
@@ -101,7 +123,7 @@ export const GENERAL_ADVICE: Advice[] = [
     nextStep: 'Want me to suggest a few careers to test it against?',
   },
   {
-    pattern: /\b(want|need|find) (a remote|remote|to work (remote|from home))/,
+    pattern: /\b(want|needs?|find|has to be|something) (\S+ ){0,6}(remote(ly)?|from home)\b/,
     answer:
       'I have no data on which careers are remote, since that depends on the employer. Two things hold in general:',
     tips: [
@@ -110,6 +132,38 @@ export const GENERAL_ADVICE: Advice[] = [
     ],
     nextStep:
       'Search a job board for one career with the remote filter on, and count the entry-level postings.',
+  },
+  {
+    pattern: /\b(flexible|part[- ]time|school hours)\b/,
+    answer: 'I have no data on hours, but flexible work tends to come in three forms:',
+    tips: [
+      'Shifts that you pick up, as in healthcare or substitute teaching',
+      'Your own clients, as in bookkeeping or tutoring',
+      'Fewer hours in a field where you’re already trusted',
+    ],
+    nextStep: 'Want me to suggest a few careers to check against that?',
+  },
+  {
+    pattern:
+      /\b(while (still )?working|(keep|quit) my job (while|to study)|night (school|classes))\b/,
+    answer: 'Many people train while they work, though it takes longer. Before you enroll, ask:',
+    tips: [
+      'Whether there is an evening, weekend or online track',
+      'Which parts, such as labs or placements, have fixed daytime hours',
+      'Whether your employer helps with tuition or shifts',
+    ],
+    nextStep: 'Put those questions to two programs this week.',
+  },
+  {
+    pattern:
+      /\b(not good at anything|bad at everything|no (skills|talents?)|change my mind|(pick|choose) (the )?wrong)\b/,
+    answer: 'Lots of people feel that way, and you don’t have to get it right the first time:',
+    tips: [
+      'Skill comes from practice, and much of it carries over to the next job',
+      'Notice what people ask you for help with',
+      'Try work cheaply, through a class or a short job, before you commit',
+    ],
+    nextStep: 'Want me to suggest a few careers to react to?',
   },
   {
     pattern:

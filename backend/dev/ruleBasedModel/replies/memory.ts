@@ -1,15 +1,9 @@
 import { capitalizeFirstLetter } from '../../../src/domain/matching/wording.ts';
 import { parseSentiment } from '../../../src/domain/memory/sentiment.ts';
-import { isQuestion } from '../../../src/domain/replies/interpretation/requestText.ts';
-import { DIRECTION_CATEGORIES } from '../../../src/domain/replies/selection/selectContextCareers.ts';
 import { factCategorySchema, type MemoryFact } from '../../../src/schemas/memory.ts';
-import { describeRegionCaveat } from '../figures.ts';
-import { askForMissingFact } from '../nextSteps.ts';
 import type { ReplyDraft } from '../replyDraft.ts';
-import { namesUnlistedCareer } from '../subjects.ts';
-import { findUnusedSentence, type Turn } from '../turn.ts';
-import { formatBullets, joinSentences } from '../wording.ts';
-import { draftSuggestions } from './suggestions.ts';
+import type { Turn } from '../turn.ts';
+import { formatBullets } from '../wording.ts';
 
 const RECALL_PATTERN =
   /\b((know|remember|have|saved) (about|abt|on) me|what (do )?(you|u) remember|what have i told|(do|dont) (you|u) (remember|know) me|who am i)\b/;
@@ -43,33 +37,6 @@ export function draftMemoryAnswer({ text, facts }: Turn): ReplyDraft | null {
       'Here’s what I remember:',
       formatBullets(lines),
       'If anything is wrong, edit or delete it in Profile.',
-    ],
-  };
-}
-
-/** Null unless the message only tells something about the user. */
-export function draftStatementAnswer(turn: Turn): ReplyDraft | null {
-  const { statements, careers, text } = turn;
-  const isCareerGoal =
-    namesUnlistedCareer(turn) && statements.every(({ category }) => category === 'goals');
-  const isCareerNamed = isCareerGoal || careers.some(({ relation }) => relation === 'requested');
-  if (statements.length === 0 || isCareerNamed || isQuestion(text)) return null;
-
-  const hasNewDirection = statements.some(({ category }) =>
-    DIRECTION_CATEGORIES.includes(category),
-  );
-  if (hasNewDirection && turn.profile.basis !== 'none') return draftSuggestions(turn);
-
-  const isJobStated = statements.some(({ attribute }) => attribute === 'currentJobTitle');
-  return {
-    paragraphs: [
-      joinSentences(
-        findUnusedSentence(turn, 'Thanks, I’ll keep that in mind.', 'Good to know.') || 'Got it.',
-        describeRegionCaveat(turn),
-      ),
-      isJobStated
-        ? 'Want to see how you could advance from there? If you’d rather move on, ask for something different.'
-        : askForMissingFact(turn) || 'Want me to suggest careers with that in mind?',
     ],
   };
 }

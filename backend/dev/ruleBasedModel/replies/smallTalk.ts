@@ -1,9 +1,14 @@
-import { askForMissingFact } from '../nextSteps.ts';
-import type { ReplyDraft } from '../replyDraft.ts';
-import type { Turn } from '../turn.ts';
+import {
+  askOrOfferSuggestions,
+  isAwaitingFact,
+  suggestNextStep,
+  SUGGESTION_OFFER,
+} from '../nextSteps.ts';
+import type { OptionalText, ReplyDraft } from '../replyDraft.ts';
+import { findOnlySubject } from '../subjects.ts';
+import { findUnusedSentence, type Turn } from '../turn.ts';
+import { joinSentences } from '../wording.ts';
 import { CAPABILITY_LIST } from './clarification.ts';
-
-const SUGGESTION_OFFER = 'Want me to suggest a few careers?';
 
 const IDENTITY_PATTERN =
   /\b(are|r) (you|u) (an? |even |actually )?(real|human|person|bot|robot|ai|chatgpt)\b|\b(who|what) (are|r) (you|u)\W*$|\b(is this|talking to) an? (bot|ai|real person|human)\b/;
@@ -21,7 +26,7 @@ const SMALL_TALK_RULES: [RegExp, (turn: Turn) => string[]][] = [
   ],
   [
     /^(hi+|hey+|hello+|yo|sup|good (morning|afternoon|evening)|how are (you|u))\b( \S+){0,2}\W*$/,
-    (turn) => [`Hi, good to see you. ${askForMissingFact(turn) || SUGGESTION_OFFER}`],
+    (turn) => [`Hi, good to see you. ${askOrOfferSuggestions(turn)}`],
   ],
   [
     /^(help( me)?|can (you|u) help( me)?)\W*$|\b(what can (you|u) do|how does this work)\b/,
@@ -29,22 +34,39 @@ const SMALL_TALK_RULES: [RegExp, (turn: Turn) => string[]][] = [
   ],
   [
     /^(idk|i dont know|dunno|(im )?not sure|no idea|nothing)( really| much| lol| tbh)?\W*$/,
+    (turn) => [
+      findUnusedSentence(
+        turn,
+        turn.profile.basis === 'none' &&
+          'That’s fine, so let’s make it easier. What do you like most: people, animals, computers, art or fixing things?',
+      ) || `That’s fine. The interest quiz on the Careers tab can help too. ${SUGGESTION_OFFER}`,
+    ],
+  ],
+  [
+    /\b((you|u|this) sucks?|useless|(not|isnt|wasnt) help(ful|ing)|unhelpful)\b/,
     () => [
-      'That’s fine: reacting is easier than inventing. Try the interest quiz on the Careers tab, or tell me one thing you’d hate doing and I’ll rule it out.',
+      'Sorry that missed. Tell me what was off, such as the pay, the training or the kind of work, and I’ll try again.',
     ],
   ],
   [/\bwhats (my |the )?next\b/, () => [`Start with a short list to react to. ${SUGGESTION_OFFER}`]],
   [
-    /^(no+|nope|nah|none|not (now|yet|really)|maybe later)( thanks)?\W*$/,
-    () => ['No problem. Ask me about any career whenever you’re ready.'],
+    /^(no+|nope|nah|none|not (now|yet|really)|maybe later|nvm|never ?mind)( thanks)?\W*$/,
+    (turn) => [
+      `No problem. ${isAwaitingFact(turn) ? askOrOfferSuggestions(turn) : 'Name another career, or ask me for more ideas.'}`,
+    ],
   ],
   [
     /^((ok|okay|k|cool|nice|great|wow|got it|yes|yeah|sure|hm+|lol|will do|makes sense)\W*){1,3}$/,
-    () => [
-      'Take your time. When you’re ready, name a career to look into, or ask me for more ideas.',
-    ],
+    (turn) => [joinSentences('Take your time.', suggestContinuation(turn))],
   ],
 ];
+
+function suggestContinuation(turn: Turn): OptionalText {
+  const subject = findOnlySubject(turn);
+  return subject
+    ? suggestNextStep(turn, subject)
+    : 'Name a career to look into, or ask me for ideas.';
+}
 
 /** Null unless the message asks whether the counselor is a person. */
 export function draftIdentityAnswer({ text }: Turn): ReplyDraft | null {

@@ -1,6 +1,6 @@
 import type { CareerRecord } from '../../schemas/catalog.ts';
 import { findCareers, type Catalog } from './catalog.ts';
-import { compareEducationLevels, EDUCATION_PHRASES } from './education.ts';
+import { compareEducationLevels, describeEntryEducation } from './education.ts';
 import { getMedianDifference } from './salary.ts';
 
 const MAX_NEXT_ROLE_COUNT = 4;
@@ -17,15 +17,8 @@ export function listNextRoles(catalog: Catalog, career: CareerRecord): CareerRec
     .slice(0, MAX_NEXT_ROLE_COUNT);
 }
 
-function listLicenseTitles(career: CareerRecord): string[] {
+export function listLicenseTitles(career: CareerRecord): string[] {
   return career.requirements.filter(({ kind }) => kind === 'license').map(({ title }) => title);
-}
-
-/** A license requires the certificate itself, so some college is no alternative there. */
-function describeEntryEducation({ figures, isLicenseRequired }: CareerRecord): string {
-  return figures.educationLevel === 'certificate' && isLicenseRequired
-    ? 'a certificate'
-    : EDUCATION_PHRASES[figures.educationLevel];
 }
 
 /** What entering `nextRole` takes beyond what `career` already required. */

@@ -9,6 +9,7 @@ import { combineFactors, scoreFactors } from './factorScores.ts';
 import { describeSalaryLimit, describeTrainingLimit, listBrokenLimitNames } from './limits.ts';
 import { listMarketReasons } from './market.ts';
 import { requireEntry, type MatchingIndex } from './matchingIndex.ts';
+import { describeSalaryCut } from './salaryCut.ts';
 import { toWholePercent } from './scores.ts';
 import { estimateTraining, getTotalMonths } from './training.ts';
 import type { UserProfile } from './userProfile.ts';
@@ -19,6 +20,8 @@ export interface FitAssessment extends FitBreakdown {
   /** One to three short phrases; about the job market when no fact speaks for the career. */
   reasons: string[];
   brokenLimits: BrokenLimit[];
+  /** One sentence, when the career's median is far below that of the user's own. */
+  salaryCut: string | null;
   isDisliked: boolean;
   trainingMonths: number;
 }
@@ -64,6 +67,7 @@ export function assessFit(
   }));
   const fit = combineFactors(scores) * BROKEN_LIMIT_WEIGHT ** brokenLimits.length;
   const isCareerDisliked = isDisliked(profile, entry);
+  const salaryCut = describeSalaryCut(profile, career);
   return {
     factors: FACTOR_NAMES.map((name) => {
       const score = scores[name];
@@ -71,12 +75,13 @@ export function assessFit(
         ? { name, score, evidence: null }
         : { name, score: toWholePercent(score), evidence: explanations[name].evidence };
     }),
-    mainGap: interests.gap ?? experience.gap ?? education.gap ?? personality.gap,
+    mainGap: interests.gap ?? experience.gap ?? education.gap ?? salaryCut ?? personality.gap,
     factCount: FACTOR_NAMES.reduce((sum, name) => sum + explanations[name].factCount, 0),
     estimatedScore: toWholePercent(isCareerDisliked ? Math.min(fit, MAX_DISLIKED_FIT) : fit),
     reasons:
       personalReasons.length > 0 ? personalReasons : listMarketReasons(career, profile.region),
     brokenLimits,
+    salaryCut,
     isDisliked: isCareerDisliked,
     trainingMonths,
   };

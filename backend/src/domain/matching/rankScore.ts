@@ -1,10 +1,10 @@
-import { getAnnualMedian } from '../careers/salary.ts';
 import { isNextRole } from './carryOver.ts';
 import { scoreReadiness } from './factors/education.ts';
 import { combineFactors, scoreFactors } from './factorScores.ts';
 import { scoreGrowth } from './market.ts';
 import type { CareerEntry } from './matchingIndex.ts';
 import { lacksRequiredExperience } from './requiredExperience.ts';
+import { getSalaryCut } from './salaryCut.ts';
 import { NEUTRAL_SCORE, scaleBetween } from './scores.ts';
 import { EDUCATION_MONTHS, type Training } from './training.ts';
 import type { UserProfile } from './userProfile.ts';
@@ -38,8 +38,8 @@ const RETRAINING_PENALTY = 0.1;
 
 /** At this fit the market counts for nothing: good prospects do not make a career relevant. */
 const UNRELATED_FIT = 0.15;
-/** The ratio to the current job's median at which a salary cut counts in full. */
-const MIN_SALARY_RATIO = 0.6;
+/** The salary cut at which `STEP_DOWN_PENALTY` counts in full. */
+const FULL_PENALTY_SALARY_CUT = 0.4;
 
 /** A graduate degree is no more a surplus than a bachelor's, since both lead to the same jobs. */
 function getOverqualification(profile: UserProfile, { career }: CareerEntry): number {
@@ -52,16 +52,6 @@ function getOverqualification(profile: UserProfile, { career }: CareerEntry): nu
     0,
     EDUCATION_MONTHS.bachelor,
   );
-}
-
-/** A stated `minSalary` replaces the current job's median as the measure of enough. */
-function getSalaryCut(
-  { currentCareer, minSalary, region }: UserProfile,
-  { career }: CareerEntry,
-): number {
-  const currentMedian = currentCareer && getAnnualMedian(currentCareer, region);
-  if (currentMedian === null || minSalary !== null) return 0;
-  return scaleBetween((getAnnualMedian(career, region) ?? 0) / currentMedian, 1, MIN_SALARY_RATIO);
 }
 
 function isPreviousRole({ jobs }: UserProfile, entry: CareerEntry): boolean {
@@ -93,6 +83,7 @@ export function computeRankScore(
   const weights = RANKING_WEIGHTS[profile.basis];
   const trainingPenalty = profile.currentCareer ? RETRAINING_PENALTY : TRAINING_PENALTY;
   const fit = combineFactors(scoreFactors(profile, entry, training));
+  const salaryCut = scaleBetween(getSalaryCut(profile, entry.career), 0, FULL_PENALTY_SALARY_CUT);
   return (
     fit +
     weights.market * entry.marketScore * scaleBetween(fit, UNRELATED_FIT, NEUTRAL_SCORE) +
@@ -100,8 +91,7 @@ export function computeRankScore(
     NEARBY_INTEREST_BONUS * getNearbyInterest(profile, entry) +
     (profile.namedEntries.includes(entry) ? NAMED_CAREER_BONUS : 0) +
     (entry.career.isBundled ? BUNDLED_BONUS : 0) -
-    STEP_DOWN_PENALTY *
-      Math.max(getOverqualification(profile, entry), getSalaryCut(profile, entry)) -
+    STEP_DOWN_PENALTY * Math.max(getOverqualification(profile, entry), salaryCut) -
     trainingPenalty * (1 - scoreReadiness(profile, entry, training)) -
     (isPreviousRole(profile, entry) ? PREVIOUS_ROLE_PENALTY : 0) -
     (needsGraduateSchool(entry, training) ? GRADUATE_SCHOOL_PENALTY : 0) -

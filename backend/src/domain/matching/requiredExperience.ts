@@ -12,8 +12,8 @@ const MIN_JOB_MONTHS = { none: 0, under_five_years: 12, five_years_or_more: 36 }
 /** The assumed time to gain each level of experience from nothing. */
 const EXPERIENCE_MONTHS = { none: 0, under_five_years: 36, five_years_or_more: 60 };
 const CHIEF_EXECUTIVE_BLS_CODE = '11-1011';
-/** Airline pilot and detective: no merely related job gives flight hours or patrol years. */
-const SPECIFIC_EXPERIENCE_CAREER_IDS = ['53-2011.00', '33-3021.00'];
+/** No merely related job gives flight hours, patrol years or the clinical years to teach health. */
+const SPECIFIC_EXPERIENCE_CAREER_IDS = ['53-2011.00', '33-3021.00', '25-1071.00', '25-1072.00'];
 
 /** Roles reached after years in a graduate profession: IT manager, art director, judge. */
 function isSeniorRole({ career: { figures } }: CareerEntry): boolean {

@@ -13,7 +13,7 @@ import type { CareerEntry, MatchingIndex } from './matchingIndex.ts';
 /** The user's facts, read against the careers of one `MatchingIndex`. */
 export interface UserProfile extends TypedValues, TextFacts {
   currentCareer: CareerRecord | null;
-  /** The stated level, else the one that the current job implies, else high school. */
+  /** The stated level, else the highest that a job implies, else high school. */
   assumedEducationLevel: EducationLevel;
   /** What a ranking rests on: a stated interest, trait or experience, else the quiz. */
   basis: 'statements' | 'quiz' | 'none';
@@ -27,9 +27,13 @@ export interface UserProfile extends TypedValues, TextFacts {
   rejectedBlsCodes: Set<string>;
 }
 
-function assumeEducationLevel(currentCareer: CareerRecord | null): EducationLevel {
-  const impliedLevel = currentCareer?.figures.educationLevel ?? 'none';
-  return compareEducationLevels(impliedLevel, 'high_school') > 0 ? impliedLevel : 'high_school';
+function assumeEducationLevel(jobs: Job[]): EducationLevel {
+  return jobs
+    .map(({ entry }) => entry.career.figures.educationLevel)
+    .reduce(
+      (highest, level) => (compareEducationLevels(level, highest) > 0 ? level : highest),
+      'high_school',
+    );
 }
 
 function findRejectedBlsCodes(index: MatchingIndex, facts: FactContent[]): Set<string> {
@@ -77,7 +81,7 @@ export function buildUserProfile(index: MatchingIndex, facts: FactContent[]): Us
     ...typedValues,
     ...textFacts,
     jobs,
-    assumedEducationLevel: educationLevel ?? assumeEducationLevel(currentCareer),
+    assumedEducationLevel: educationLevel ?? assumeEducationLevel(jobs),
     basis: getBasis([...interests, ...traits, ...jobs, ...studies, ...skills], interestVector),
     interestVector,
     interestMatch: combineTopics(interests, index.entries.length),

@@ -14,10 +14,18 @@ export function lowerCaseWords(text: string): string {
   return text.replace(/\b[A-Z](?:[a-z]+|[A-Z]{4,})\b/g, (word) => word.toLowerCase());
 }
 
+/** A fact says "working with their hands"; text that addresses the user says "your hands". */
+export function convertToSecondPerson(text: string): string {
+  return text.replace(/\b(?:my|their|his|her)(?= )/gi, 'your');
+}
+
+export function addArticle(noun: string): string {
+  return `${VOWEL_SOUND_PATTERN.test(noun) ? 'an' : 'a'} ${noun}`;
+}
+
 /** "a registered nurse", "an RN". */
 export function formatJobTitle(title: string): string {
-  const noun = lowerCaseWords(title);
-  return `${VOWEL_SOUND_PATTERN.test(noun) ? 'an' : 'a'} ${noun}`;
+  return addArticle(lowerCaseWords(title));
 }
 
 export function joinLabels(topics: Topic[]): string {

@@ -10,8 +10,8 @@ import { buildUserProfile } from '../matching/userProfile.ts';
 import { createUntypedFactContent } from '../memory/factContent.ts';
 import { isConflictingFact, isDuplicateFact } from '../memory/planFactWrite.ts';
 import { selectContextFacts } from '../memory/selectContextFacts.ts';
-import { detectSuggestionCriteria } from './interpretation/suggestionCriteria.ts';
 import { interpretMessage } from './interpretation/interpretMessage.ts';
+import { resolveCriteria } from './interpretation/resolveCriteria.ts';
 import type { ContextCareer, ReplyContext, SalaryDifference } from './replyContext.ts';
 import { selectContextCareers } from './selection/selectContextCareers.ts';
 
@@ -55,7 +55,7 @@ export function buildReplyContext(input: ReplyInput): ReplyContext {
   const earlierReplies = earlierMessages.filter(({ role }) => role === 'assistant');
   const interpretation = interpretMessage(catalog, userMessage, earlierReplies, counselor.greeting);
   const { intent } = interpretation;
-  const criteria = detectSuggestionCriteria(userMessage.text);
+  const criteria = resolveCriteria(userMessage, earlierMessages);
 
   const knownFacts = interpretation.statedFacts.reduce(applyStatedFact, facts);
   const profile = buildUserProfile(catalog.matchingIndex, knownFacts);
@@ -83,6 +83,7 @@ export function buildReplyContext(input: ReplyInput): ReplyContext {
     return {
       career,
       relation,
+      userJobTitle: career === profile.currentCareer ? (profile.jobs[0]?.label ?? null) : null,
       salary: getRegionalSalary(career, profile.region),
       assessment,
       currentFitScore:
@@ -95,6 +96,7 @@ export function buildReplyContext(input: ReplyInput): ReplyContext {
   return {
     counselor,
     intent,
+    criteria,
     facts: selectContextFacts(facts, topicText),
     profile,
     history: [...earlierMessages, userMessage],

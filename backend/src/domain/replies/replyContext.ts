@@ -8,6 +8,7 @@ import type { Plan } from '../../schemas/plans.ts';
 import type { RegionalSalary } from '../careers/salary.ts';
 import type { FitAssessment } from '../matching/assessFit.ts';
 import type { UserProfile } from '../matching/userProfile.ts';
+import type { SuggestionCriteria } from './interpretation/suggestionCriteria.ts';
 
 /** Why a career is in the context. `discussed` carries over from the previous reply. */
 export type CareerRelation =
@@ -16,6 +17,8 @@ export type CareerRelation =
 export interface ContextCareer {
   career: CareerRecord;
   relation: CareerRelation;
+  /** What the user calls this career, when it is their current one: "barista". */
+  userJobTitle: string | null;
   salary: RegionalSalary;
   assessment: FitAssessment;
   /** The score that the user has already seen, while its factors are unchanged. */
@@ -34,6 +37,8 @@ export interface SalaryDifference {
 export interface ReplyContext {
   counselor: CounselorRecord;
   intent: MessageIntent | null;
+  /** The conditions that every recommended career meets. */
+  criteria: SuggestionCriteria;
   facts: MemoryFact[];
   /** Built from every stored fact and what the newest message states. */
   profile: UserProfile;

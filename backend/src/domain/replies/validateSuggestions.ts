@@ -24,7 +24,7 @@ const MAX_TITLE_LENGTH = 100;
 
 export type SanitizeText = (text: string) => string;
 
-export interface ValidatedSuggestion {
+interface ValidatedSuggestion {
   suggestion: CareerSuggestion;
   /** The score to store, when the career had no current one. */
   newFitScore: StoredFitScore | null;

@@ -18,7 +18,7 @@ const AMBIGUOUS_KEYS = createKeySet(`
   acting, advertising, airlines, ambulance, art, baking, billing, biology, bishop, business,
   chemistry, cleaner, coaching, communications, cook, cooking, copilot, corrections, design,
   doctor’s office, drafting, driver, ea, ee, electrical, factory, fashion, fast food, film,
-  finance, first officer, fitness, front desk, gc, geography, gm, gp, grocery store, history,
+  finance, first officer, fitness, front desk, gc, geography, gis, gm, gp, grocery store, history,
   hospice, hr, it, it career, it job, it management, it support, java, jd, joiner, landlord,
   last mile, law, long haul, management, manual labor, mason, massage, mathematics, mis, modeling,
   money management, mover, music, nonprofit, np, nursing home, office work, orderly, ot, para,
@@ -33,6 +33,10 @@ const FOLLOW_UP_TOPIC_KEYS = createKeySet(`
   ai, daycare, dental, education, insurance, life insurance, math, mba, md, medical,
   mental health, pa, security, software
 `);
+
+/** The "vet" that is a veteran and not a veterinarian. */
+export const VETERAN_PATTERN =
+  /\bvet\b(?<=\b(?:army|navy|marine|corps|force|military|combat|disabled) vet)/gi;
 
 export function isFollowUpTopic(key: string): boolean {
   return FOLLOW_UP_TOPIC_KEYS.has(key);

@@ -1,5 +1,5 @@
 import { createWordSet, isStopWord } from '../text/terms.ts';
-import { isAmbiguousPhrase, isFollowUpTopic } from './ambiguousPhrases.ts';
+import { isAmbiguousPhrase, isFollowUpTopic, VETERAN_PATTERN } from './ambiguousPhrases.ts';
 import { isOnetSource, isTitleSource } from './careerPhrases.ts';
 import { findPhraseOccurrences, type PhraseOccurrence } from './findPhraseOccurrences.ts';
 import {
@@ -69,7 +69,7 @@ function areListedTogether(first: PhraseOccurrence, second: PhraseOccurrence): b
 /** Returns the phrases of a message that refer to a career: titles, then field terms. */
 export function findMentions(index: SearchIndex, message: string): Phrase[] {
   const isAllCapitals = message === message.toUpperCase();
-  const candidates = findPhraseOccurrences(index, message)
+  const candidates = findPhraseOccurrences(index, message.replace(VETERAN_PATTERN, 'veteran'))
     .map((occurrence) => ({ certainty: getCertainty(occurrence, isAllCapitals), ...occurrence }))
     .filter(({ certainty }) => certainty !== 'none');
   const phrases = candidates

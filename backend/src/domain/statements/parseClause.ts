@@ -3,6 +3,7 @@ import { EDUCATION_RULES } from './rules/educationRules.ts';
 import { EXPERIENCE_RULES } from './rules/experienceRules.ts';
 import { GOAL_RULES } from './rules/goalRules.ts';
 import { INTEREST_RULES } from './rules/interestRules.ts';
+import { JOB_RULES } from './rules/jobRules.ts';
 import { LIMIT_RULES } from './rules/limitRules.ts';
 import type { StatementRule } from './rules/statementRule.ts';
 import { PERSONALITY_RULES, SKILL_RULES } from './rules/traitRules.ts';
@@ -24,6 +25,7 @@ const RULE_GROUPS: StatementRule[][] = [
   [
     ...DEMOGRAPHIC_RULES,
     ...EDUCATION_RULES,
+    ...JOB_RULES,
     ...EXPERIENCE_RULES,
     ...PERSONALITY_RULES,
     ...SKILL_RULES,
@@ -33,8 +35,8 @@ const RULE_GROUPS: StatementRule[][] = [
 
 const AUXILIARY_PATTERN = /^(?:am|have) /i;
 
-/** "I'm 34 and a nurse", "I have a BA and an MBA" */
-const NOUN_ITEM_PATTERN = /^an? /i;
+/** "I'm 34 and a nurse", "I'm a nurse, 34", "I have a BA and an MBA" */
+const NOUN_ITEM_PATTERN = /^an? |^\d\d$/i;
 /** "I want to teach and live in Texas" */
 const GOAL_ITEM_PATTERN =
   /^(?:be|become|build|get|go|help|lead|learn|live|move|start|study|teach|travel|work)\b/i;

@@ -1,3 +1,4 @@
+import { VETERAN_PATTERN } from '../search/ambiguousPhrases.ts';
 import { anyOf } from '../text/anyOf.ts';
 import { findMatches } from '../text/findMatches.ts';
 
@@ -28,7 +29,7 @@ const CONNECTOR_PATTERN = new RegExp(
   anyOf(
     '(?<sentence>(?:(?<!\\b[a-z]\\.[a-z]|\\bst|\\bsr)\\.(?= |$|i\\b)|[!?;\\n…]|\\.\\.)[.!?\\s]*|$)',
     // Not the comma of "60,000" or of "Retail manager, 15 years".
-    '(?<comma>,(?!\\d{3}| ?\\d+\\+? (?:years|yrs)(?:[,.]|$|(?: of)? exp)))',
+    '(?<comma>,(?!\\d{3}| ?\\d+\\+? (?:years|yrs)(?:(?: in| now)?(?:[,.]|$| and )|(?: of)? exp)))',
     '(?<and> (?:and(?! a half)|&|plus)(?= ))',
     '(?<or> or(?! more| less)(?= ))',
     `(?<conjunction> ${CONJUNCTION}(?= )|:(?! ?[$\\d])|[—()])`,
@@ -60,6 +61,9 @@ const REWRITES: [RegExp, string][] = [
   [/\bwon'?t\b/gi, 'will not'],
   [/\b(do|did|have|would)n'?t\b/gi, '$1 not'],
   [/\bwanna\b/gi, 'want to'],
+  [/ w(?:\/(?!o\b) ?| )/gi, ' with '],
+  [VETERAN_PATTERN, 'veteran'],
+  [/\bhighschool\b/gi, 'high school'],
   [/(?<=^ ?|[a-z] )IT(?= ?$| for )/g, 'information technology'], // not the pronoun
   [/\bhave got\b/gi, 'have'],
   [new RegExp(`\\b${FILLER_WORD} `, 'gi'), ''],

@@ -55,6 +55,15 @@ describe('the system message of a reply prompt', () => {
     ]);
   });
 
+  it('gives the user’s own title for their career', () => {
+    const userMessage = createTestMessage('user', 'I’m a barista. How do I advance?');
+
+    expect(parseDataBlock(buildPrompt({ userMessage }), 'careers')[0]).toMatchObject({
+      title: 'Fast food worker',
+      userJobTitle: 'barista',
+    });
+  });
+
   it('ends with the instruction for the intent', () => {
     const userMessage = createTestMessage('user', 'Hello', { intent: 'create_plan' });
 

@@ -38,6 +38,16 @@ describe('describeAdditionalRequirement', () => {
     ['Home health aide', 'Licensed practical nurse', 'Needs a certificate and a license'],
     ['Bank teller', 'Electrician', 'Needs an apprenticeship and a license'],
     ['Registered nurse', 'Health services manager', 'Needs related experience'],
+    [
+      'Registered nurse',
+      'Nursing instructor',
+      'Needs a doctoral or professional degree and related experience',
+    ],
+    [
+      'Nurse practitioner',
+      'Nursing instructor',
+      'Needs a doctoral or professional degree and related experience',
+    ],
     ['Dermatologist', 'Orthopedic surgeon', 'Needs an internship or residency'],
     ['Accountant', 'Financial analyst', 'Needs new skills, but no higher degree'],
   ])('describes the step from %s to %s as %j', (title, nextTitle, expectedText) => {

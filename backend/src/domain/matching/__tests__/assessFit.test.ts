@@ -115,6 +115,17 @@ describe('assessFit', () => {
     ['Roofer', NURSE, 'The work has little in common with your interests.'],
     ['Judge', { interests: ['law'] }, 'It usually takes 5 or more years in a related job first.'],
     ['Dentist', {}, 'It usually takes a doctoral or professional degree.'],
+    [
+      'Corporate trainer',
+      { currentJobTitle: 'Teacher' },
+      'You would need a bachelor’s, if you don’t have that yet.',
+    ],
+    [
+      'Janitor',
+      { currentJobTitle: 'Software developer' },
+      'Its median pay is 73% lower than in your current line of work.',
+    ],
+    ['Janitor', { currentJobTitle: 'Software developer', minSalary: 30_000 }, null],
     ['Registered nurse', NURSE, null],
     ['Cashier', {}, null],
   ])('names the main gap for %s', (title, user, expectedGap) => {

@@ -15,6 +15,7 @@ const USERS = {
   },
   'a nurse of unknown education': { currentJobTitle: 'Registered nurse' },
   'a teacher': { educationLevel: 'bachelor', currentJobTitle: 'Elementary school teacher' },
+  'a former accountant': { experience: ['former accountant'] },
   'a former electrician': { experience: ['former electrician'] },
 };
 
@@ -46,6 +47,7 @@ describe('trainingMonths', () => {
     ['a nurse with an associate’s', 48, 'Nurse practitioner'],
     ['a nurse of unknown education', 24, 'Nurse practitioner'],
     ['a teacher', 0, 'Middle school teacher'],
+    ['a former accountant', 0, 'Financial analyst'],
     ['a former electrician', 0, 'Electrician'],
   ])('for %s is %i to become %s', (userName, expectedMonths, title) => {
     expect(assessCareer(USERS[userName], title).trainingMonths).toBe(expectedMonths);

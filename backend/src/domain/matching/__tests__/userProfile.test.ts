@@ -25,6 +25,7 @@ describe('buildUserProfile', () => {
     ['wants to get out of retail', [], ['retail']],
     ['wants an outdoor job without math', ['outdoor job'], ['math']],
     ['doesn’t want a desk job', [], ['desk job']],
+    ['likes working with their hands', ['working with your hands'], []],
     ["doesn't mind blood", [], []],
   ])('reads "%s" as interests %j and dislikes %j', (text, expectedInterests, expectedDislikes) => {
     const { interests, dislikes } = createProfile({ goals: [text] });

@@ -1,5 +1,4 @@
-import type { EducationLevel } from '../../../schemas/careerEnums.ts';
-import { EDUCATION_PHRASES } from '../../careers/education.ts';
+import { describeEntryEducation, EDUCATION_PHRASES } from '../../careers/education.ts';
 import { formatDuration } from '../../text/text.ts';
 import type { CareerEntry } from '../matchingIndex.ts';
 import { EDUCATION_MONTHS, hasHeldCareer, type Training } from '../training.ts';
@@ -42,8 +41,8 @@ export function scoreEducation(
 }
 
 /** "a master’s" for "a master’s degree". */
-function formatLevel(level: EducationLevel): string {
-  return EDUCATION_PHRASES[level].replace('’s degree', '’s');
+function shortenDegree(phrase: string): string {
+  return phrase.replace('’s degree', '’s');
 }
 
 function describeRequirement(profile: UserProfile, entry: CareerEntry, training: Training): string {
@@ -51,7 +50,9 @@ function describeRequirement(profile: UserProfile, entry: CareerEntry, training:
   const levelMonths =
     EDUCATION_MONTHS[educationLevel] - EDUCATION_MONTHS[profile.assumedEducationLevel];
   const needsOwnProgram = training.studyMonths > Math.max(0, levelMonths);
-  return needsOwnProgram && entry.program ? entry.program.description : formatLevel(educationLevel);
+  return needsOwnProgram && entry.program
+    ? entry.program.description
+    : shortenDegree(describeEntryEducation(entry.career));
 }
 
 function describeEvidence(profile: UserProfile, entry: CareerEntry, training: Training): string {
@@ -62,7 +63,7 @@ function describeEvidence(profile: UserProfile, entry: CareerEntry, training: Tr
     trainingLevel === 'apprenticeship'
       ? 'an apprenticeship'
       : describeRequirement(profile, entry, training);
-  const heldLevel = formatLevel(profile.assumedEducationLevel);
+  const heldLevel = shortenDegree(EDUCATION_PHRASES[profile.assumedEducationLevel]);
   return requirement === heldLevel
     ? `Needs ${requirement}, which you have`
     : `Needs ${requirement}; you have ${heldLevel}`;
@@ -78,8 +79,14 @@ function describeGap(profile: UserProfile, entry: CareerEntry, training: Trainin
       : `You would need ${requirement}, which can take ${formatDuration(studyMonths)}${residency}.`;
   }
   if (lacksDiploma(profile, entry)) return 'You would need a high school diploma or GED.';
-  return onTheJobMonths > 0
-    ? `Training on the job can take ${formatDuration(onTheJobMonths)}.`
+  if (onTheJobMonths > 0) return `Training on the job can take ${formatDuration(onTheJobMonths)}.`;
+  // A level that only a job implies is an estimate, so the requirement is still named.
+  const isLevelUnconfirmed =
+    profile.educationLevel === null &&
+    EDUCATION_MONTHS[entry.career.figures.educationLevel] > 0 &&
+    !hasHeldCareer(profile, entry);
+  return isLevelUnconfirmed
+    ? `You would need ${describeRequirement(profile, entry, training)}, if you don’t have that yet.`
     : null;
 }
 

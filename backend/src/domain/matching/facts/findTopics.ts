@@ -5,7 +5,7 @@ import { GENERIC_WORDS, STANDALONE_WORDS } from '../lexicon/ambiguousPhrases.ts'
 import { requireEntry, type CareerEntry, type MatchingIndex } from '../matchingIndex.ts';
 import { extractTopicTerms, findPhrases } from '../phrases.ts';
 import type { Phrase, Vocabulary } from '../vocabulary.ts';
-import { lowerCaseWords } from '../wording.ts';
+import { convertToSecondPerson, lowerCaseWords } from '../wording.ts';
 import type { Clause } from './clauses.ts';
 import type { Topic } from './topics.ts';
 
@@ -56,7 +56,7 @@ function createTopic(
     phrase && phrases.length === 1
       ? getPhraseStrengths(index, phrase)
       : computeStrengths(index, phrases);
-  return { fact, label, strengths, namedEntry: null };
+  return { fact, label: convertToSecondPerson(label), strengths, namedEntry: null };
 }
 
 /** One topic in the user's words where they make a short label, else one for each phrase. */

@@ -45,7 +45,8 @@ export function resolveJob(index: MatchingIndex, fact: FactContent, title: strin
   const strengths = getCarryOver(index, entry);
   return {
     fact,
-    label: title,
+    // A field such as "warehouse" identifies the job but cannot follow "your work as a".
+    label: career.fieldTerms.includes(title.toLowerCase()) ? career.title : title,
     strengths,
     namedEntry: entry,
     entry,

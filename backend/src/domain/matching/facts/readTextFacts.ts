@@ -11,6 +11,7 @@ export interface TextFacts {
   interests: Topic[];
   dislikes: Topic[];
   traits: Topic[];
+  /** In a `UserProfile`, the current job comes first. */
   jobs: Job[];
   studies: Study[];
   /** From skills, and from experience that names no job title. */

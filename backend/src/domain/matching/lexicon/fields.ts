@@ -77,7 +77,7 @@ export const FIELD_LEXICON: LexiconEntry[] = [
     },
   ],
   [
-    'biology, life science, genetics',
+    'biology, bio, life science, genetics',
     { 'term:biology': 0.85, 'area:Life Science': 0.55, 'knowledge:Biology': 0.3 },
   ],
   ['chemistry', { 'knowledge:Chemistry': 0.4, 'area:Physical Science': 0.25 }],
@@ -94,7 +94,7 @@ export const FIELD_LEXICON: LexiconEntry[] = [
     },
   ],
   [
-    'psychology, human behavior, mental health, counseling, therapy',
+    'psychology, psych, human behavior, mental health, counseling, therapy',
     {
       'term:psychology': 0.7,
       'code:19-303': 0.7,
@@ -107,7 +107,7 @@ export const FIELD_LEXICON: LexiconEntry[] = [
     { 'area:Social Science': 0.55, 'knowledge:Sociology and Anthropology': 0.45 },
   ],
   [
-    'politics, government, policy, political science, public service',
+    'politics, government, policy, political science, poli sci, public service',
     {
       'term:politics': 0.8,
       'area:Politics': 0.8,
@@ -136,7 +136,7 @@ export const FIELD_LEXICON: LexiconEntry[] = [
     { 'term:business': 0.8, 'area:Business Initiatives': 0.55, 'category:business_finance': 0.4 },
   ],
   [
-    'finance, investing, stocks, banking, economics, managing money',
+    'finance, investing, stocks, banking, economics, econ, managing money',
     { 'area:Finance': 0.7, 'knowledge:Economics and Accounting': 0.25 },
   ],
   [

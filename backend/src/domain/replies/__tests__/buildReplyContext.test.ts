@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createMemoryFact } from '../../../../evals/model/replyInput.ts';
+import { ELECTRICIAN_ID } from '../../../../test/catalogFixtures.ts';
 import { createReplyContext, createTestMessage } from '../../../../test/createReplyContext.ts';
 
-const ELECTRICIAN_ID = '47-2111.00';
 const NURSE_FACTS = [
   createMemoryFact({
     category: 'experience',
@@ -79,6 +79,45 @@ describe('careers for suggestions', () => {
     expect(listDistinctValues(buildContext(text), meetsCriteria)).toEqual([true]);
   });
 
+  it('orders every eligible career by salary when asked for the highest', () => {
+    const context = buildContext(
+      'I love drawing. What is the highest paying job without a degree?',
+    );
+
+    expect(listCareers(context).slice(0, 2)).toEqual([
+      'recommended: Commercial pilot',
+      'recommended: Elevator mechanic',
+    ]);
+  });
+
+  it('measures "pays more" against the current career', () => {
+    const context = buildContext('something that pays more', { facts: NURSE_FACTS });
+
+    const currentMedian = context.profile.currentCareer.figures.salary.median;
+    expect(listDistinctValues(context, ({ salary }) => salary.median > currentMedian)).toEqual([
+      true,
+    ]);
+  });
+
+  it.each([
+    ['I like animals', { salaryPreference: 'high' }],
+    ['anything else?', { salaryPreference: 'high', topic: 'healthcare' }],
+    ['Suggest careers for me', {}],
+  ])('after a request with criteria, applies to "%s" the criteria %j', (text, expectedCriteria) => {
+    const earlierMessages = [
+      createTestMessage('user', 'Which healthcare jobs pay well?'),
+      createTestMessage('assistant', 'Have a look.', { intent: 'suggest_careers' }),
+    ];
+
+    expect(buildContext(text, { earlierMessages }).criteria).toEqual(expectedCriteria);
+  });
+
+  it('leaves the field of a specialist when no career in it meets the criteria', () => {
+    const counselor = { ...buildContext('Hello').counselor, categories: ['technology'] };
+
+    expect(buildContext('what jobs are safe from AI', { counselor }).careers).toHaveLength(5);
+  });
+
   it('keeps to the field of a specialist', () => {
     const counselor = { ...buildContext('Hello').counselor, categories: ['skilled_trades'] };
 
@@ -139,6 +178,7 @@ describe('careers from the conversation', () => {
   it.each([
     ['What does it pay?', ['discussed: Electrician']],
     ['How much should I be making?', ['requested: Registered nurse']],
+    ['Make a plan to move up', ['requested: Registered nurse']],
     ['Compare it with lawyer', ['requested: Lawyer', 'discussed: Electrician']],
     ['Compare lawyer with my job', ['requested: Lawyer', 'current_role: Registered nurse']],
   ])('selects the careers of "%s"', (text, expectedCareers) => {

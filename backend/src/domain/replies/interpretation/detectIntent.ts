@@ -7,7 +7,7 @@ const INTENT_PATTERNS: [MessageIntent, RegExp[]][] = [
     'create_plan',
     [
       /\b(make|create|build|write|draft|give|need|want|get|like|suggest)( me)? an? (\S+ ){0,3}(?<!(lesson|business|meal|backup) )(plan|roadmap)\b/,
-      /\b(help me plan|(make|create) (the|my) plan|plan (out )?my|step[- ]by[- ]step|what steps)\b/,
+      /\b(help me plan|(make|create|give)( me| the| my)? plan|plan (out )?my|step[- ]by[- ]step|what steps)\b/,
       /^(an? )?(plan|roadmap)( for\b| please| pls|\W*$)/,
     ],
   ],
@@ -27,8 +27,9 @@ const INTENT_PATTERNS: [MessageIntent, RegExp[]][] = [
       /\b(what|which|any|other|good|best|paying) (\S+ ){0,3}(carr?ee?rs|jobs|professions)\b/,
       /^(\S+ ){0,2}(careers|jobs|something|anything) (in|with|without|for|that|where|like|working|involving|similar)\b/,
       /\b(what|which) (\S+ ){0,2}(career|job|work|field|trade)( path)? (should|would|could|can|might|fits|suits|pays|is (right|best|good))\b/,
-      /\bwhat (else )?(should|could|can) i (do with|do for (a living|work)|do instead|become|be\W*$)/,
-      /\b(what else (could|can|is there)|what are my options|what would i be good at)\b/,
+      /\b(whats|what is|is there) (an?|the|any) (\S+ ){0,2}(job|career) (that|where)\b/,
+      /\bwhat (else )?(should|could|can) i (do with|do for (a living|work)|do instead|do after (high ?school|college|school|graduat\w+|i graduate)|become|be\W*$)/,
+      /\b(what else (could|can|is there)|what are my options|what pays (the )?(most|best|well)|what would i be good at)\b/,
       /\b((change|switch) careers|career change|(looking for|need|want) a change|new career|something different|want to work (in|with|outside|outdoors))\b/,
       /\b(dont know|dunno|idk|no idea|no clue|not sure) what (i want to|i wanna|to) (be\b|study|do\b(?! about))/,
       /\b((find|choose|pick) an? career|should be my career|what (job|career) i want|what(s| is) (a good|the best) (job|career)|(highest|best)[- ]paying|need a (new )?job)\b/,
@@ -38,9 +39,9 @@ const INTENT_PATTERNS: [MessageIntent, RegExp[]][] = [
   [
     'assess_fit',
     [
-      /\b(do|would|will|might) i fit\b/,
+      /\b(do|would|will|might) i fit\b|^(check )?fit( check)?\W*$/,
       /\b(my|your|good|right|bad) (fit|match)\b/,
-      /\b(suits? me|fits? me|(right|good) (\S+ )?for me|(am i|im|i am) (suited|cut out|qualified))\b/,
+      /\b(suits? me|fits? me|(right|good|realistic) (\S+ )?for me|(am i|im|i am) (suited|cut out|qualified))\b/,
       /\b(would|could|will) i (be (any )?good|do well|(be|make) a good|like|enjoy)\b/,
       /\bshould i (be|become) an? (?!.*\bbefore\b)/,
     ],
@@ -57,11 +58,13 @@ const INTENT_PATTERNS: [MessageIntent, RegExp[]][] = [
   ],
 ];
 
+const OPENING_WORDS_PATTERN = /^((ok|okay|so|and|yes|yeah|sure|cool|now|please|pls)\W+)+/;
+
 /** "Do I need a CPA to get ahead?" asks about one requirement, whatever else it mentions. */
 const REQUIREMENT_QUESTION_PATTERN = /^do (i|you) (really )?(need|have to)\b/;
 
 export function detectIntent(messageText: string): MessageIntent | null {
-  const text = normalizeRequest(messageText);
+  const text = normalizeRequest(messageText).replace(OPENING_WORDS_PATTERN, '');
   if (REQUIREMENT_QUESTION_PATTERN.test(text)) return null;
   return (
     INTENT_PATTERNS.find(([, patterns]) => patterns.some((pattern) => pattern.test(text)))?.[0] ??

@@ -10,7 +10,7 @@ import { detectIntent } from './detectIntent.ts';
 import { findReferencedCareerIds } from './findReferencedCareerIds.ts';
 import { inferIntent } from './inferIntent.ts';
 import { parseAnswerStatements } from './parseAnswerStatements.ts';
-import { findLastQuestion, isQuestion, normalizeRequest } from './requestText.ts';
+import { findAcceptedOffer, isQuestion, normalizeRequest } from './requestText.ts';
 
 export interface Interpretation {
   intent: MessageIntent | null;
@@ -19,8 +19,6 @@ export interface Interpretation {
   requestedCareers: CareerRecord[];
 }
 
-const AFFIRMATION_PATTERN =
-  /^((yes|yeah|yea|ya|yep|yup|sure|ok|okay|please|pls|go ahead|(lets )?do (it|that)|sounds good)[ ,.!]*){1,3}$/;
 const MOVE_PATTERN = /\bfrom (?:being )?(?:an? )?(.{2,40}?) (?:in)?to (?:an? )?([^.,?!]{2,40})/i;
 
 /** A goal can name the career in question, and so can an interest beside a question. */
@@ -62,9 +60,7 @@ export function interpretMessage(
   const statedFacts = statements.flatMap(
     (statement) => validateExtractedFact(statement, message.text)?.content ?? [],
   );
-  // "Yes" requests what the previous reply offered, as in "Want me to make a plan?".
-  const isAffirmation = AFFIRMATION_PATTERN.test(normalizeRequest(message.text));
-  const offer = isAffirmation ? findLastQuestion(previousReply?.text ?? '') : undefined;
+  const offer = findAcceptedOffer(message.text, previousReply?.text);
   const requestText = offer ?? removeBackgroundStatements(message.text, statements);
 
   const selectedCareers = findCareers(catalog, message.careerIds);
@@ -73,11 +69,13 @@ export function interpretMessage(
     findReferencedCareerIds(message.text, earlierReplies),
   );
   const namedCareers = findNamedCareers(catalog.searchIndex, requestText);
-  const hasCareers = [...selectedCareers, ...referencedCareers, ...namedCareers].length > 0;
+  const content = {
+    text: normalizeRequest(message.text),
+    hasStatements: statements.length > 0,
+    careerCount: new Set([...selectedCareers, ...referencedCareers, ...namedCareers]).size,
+  };
   const intent =
-    message.intent ??
-    detectIntent(offer ?? message.text) ??
-    inferIntent(message.text, earlierReplies, statements.length > 0, hasCareers);
+    message.intent ?? detectIntent(offer ?? message.text) ?? inferIntent(content, earlierReplies);
 
   function listRequestedCareers(): CareerRecord[] {
     if (selectedCareers.length > 0) return selectedCareers;

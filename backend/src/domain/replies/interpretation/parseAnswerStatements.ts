@@ -1,3 +1,4 @@
+import { isKnownTopic } from '../../matching/lexicon/isKnownTopic.ts';
 import { parseStatements } from '../../statements/parseStatements.ts';
 import type { Statement } from '../../statements/statement.ts';
 import { detectIntent } from './detectIntent.ts';
@@ -7,7 +8,9 @@ const FILLER_PATTERN =
   /\b(i guess|i think|um+|uh+|hm+|well|mostly|maybe|probably|just|lol)\b|[.!]/g;
 /** A few words without a pronoun, a refusal, a greeting or a request. */
 const PHRASE_PATTERN =
-  /^(?!.*\b(i|im|me|you|u|lets|plan|it|one|no|nope|nah|not|none|nothing|dont|idk|dunno|yes|yeah|sure|ok|okay|cool|thanks|thx|hi|hey|hello|bye|help|tips|advice|more|else|pay|salary|outlook|typical|skills|duties|requirements|resume|interviews?)\b)[a-z][a-z ,&/-]{1,79}$/;
+  /^(?!.*\b(i|im|me|you|u|lets|plan|it|one|no|nope|nah|not|none|nothing|dont|idk|dunno|yes|yeah|sure|ok|okay|cool|thanks|thx|hi|hey|hello|bye|help|tips|advice|more|else|others?|fit|money|pay|salary|outlook|typical|skills|duties|requirements|resume|interviews?)\b)[a-z][a-z ,&/-]{1,79}$/;
+
+const REJECTION_PATTERN = /^(?:not|anything but|nothing (?:in|with)) (?:an? )?(.+)/;
 
 /** The sentences that a short answer to a counselor's question can stand for. */
 const SHORT_ANSWER_RULES: [question: RegExp, answer: RegExp, templates: string[]][] = [
@@ -35,6 +38,8 @@ export function parseAnswerStatements(messageText: string, precedingReplyText = 
     const answer = questionPattern.test(question) && answerPattern.exec(phrase)?.[0];
     return answer ? templates.map((template) => template.split('_').join(answer)) : [];
   });
+  const rejectedTopic = REJECTION_PATTERN.exec(phrase)?.[1] ?? '';
+  if (isKnownTopic(rejectedTopic)) sentences.unshift(`I am not interested in ${rejectedTopic}`);
   const answers =
     sentences.map((sentence) => parseStatements(sentence)).find(({ length }) => length > 0) ?? [];
   return answers.map((statement) => ({ ...statement, sourceExcerpt: messageText }));

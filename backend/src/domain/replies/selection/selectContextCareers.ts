@@ -19,6 +19,7 @@ const NEW_DIRECTION_CAREER_COUNT = 3;
 
 const OWN_CAREER_PATTERN =
   /\b(my (job|role|field|profession)|should i (be )?(mak|earn)|underpaid|a raise)/i;
+const PROMOTION_PATTERN = /\b(mov(e|ing) up|advanc(e|ing)|promot(ed|ion))\b/i;
 const CURRENT_ROLE_PATTERN = /\b((my|current) (job|role|one)|what i do|staying)\b/i;
 
 /** The careers of the latest reply that had any, else the career of the plan under review. */
@@ -43,6 +44,16 @@ function selectForComparison(
   if (subjects.length !== 1) return createSelection(subjects);
   const { careers } = createSelection([...subjects, ...discussed, ...currentRole]);
   return createSelection(careers.slice(0, 2));
+}
+
+/** "A plan to move up" is about the user's own career, unless it names another. */
+function selectForPlan(
+  { profile: { currentCareer }, requestedCareers, messageText }: SelectionInput,
+  subjects: SelectedCareer[],
+): Selection {
+  const isPromotion =
+    currentCareer && requestedCareers.length === 0 && PROMOTION_PATTERN.test(messageText);
+  return createSelection(isPromotion ? assignRelation('requested', [currentCareer]) : subjects);
 }
 
 /** True for "How much should I be making?" and "Will AI take my job?". */
@@ -81,8 +92,9 @@ export function selectContextCareers(input: SelectionInput): Selection {
     case 'compare_careers':
       return selectForComparison(input, subjects, discussed);
     case 'assess_fit':
-    case 'create_plan':
       return createSelection(subjects);
+    case 'create_plan':
+      return selectForPlan(input, subjects);
     case null:
       return requested.length > 0
         ? createSelection(requested)

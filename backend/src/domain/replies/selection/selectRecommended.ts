@@ -1,12 +1,14 @@
+import type { CareerCategory } from '../../../schemas/careerEnums.ts';
 import type { CareerRecord } from '../../../schemas/catalog.ts';
 import { MAX_CONTEXT_CAREER_COUNT } from '../../../schemas/messages.ts';
 import { compareEducationLevels } from '../../careers/education.ts';
 import { getAnnualMedian } from '../../careers/salary.ts';
 import { getMaxStrength, MIN_MATCH_STRENGTH } from '../../matching/facts/topics.ts';
-import { requireEntry } from '../../matching/matchingIndex.ts';
-import { recommendCareers, type RecommendationResult } from '../../matching/recommendCareers.ts';
-import { buildUserProfile } from '../../matching/userProfile.ts';
+import type { CareerEntry } from '../../matching/matchingIndex.ts';
+import { recommendCareers } from '../../matching/recommendCareers.ts';
 import { findMentionedCareers } from '../../search/findMentionedCareers.ts';
+import { isDuplicateFact } from '../../memory/planFactWrite.ts';
+import { isAlternativesRequest } from '../interpretation/suggestionCriteria.ts';
 import {
   assignRelation,
   createSelection,
@@ -14,64 +16,82 @@ import {
   type SelectionInput,
 } from './selection.ts';
 
-// The cost of a ranking grows faster than its length, so it is only as long as the message needs.
-const FILTERED_CANDIDATE_COUNT = 40;
-const REORDERED_CANDIDATE_COUNT = 15;
-
 /** The least annual median of a career that "pays well". */
 const MIN_HIGH_SALARY = 70_000;
+/** The least ratio to the current career's median of a career that "pays more". */
+const MIN_HIGHER_SALARY_RATIO = 1.15;
 
-function meetsCriteria(
-  { career, assessment }: RecommendationResult['recommendations'][number],
-  { criteria, profile, earlierReplies }: SelectionInput,
-): boolean {
-  const { maxEducationLevel, maxTrainingMonths, prefersHighSalary, excludesEarlierCareers } =
-    criteria;
-  if (
-    maxEducationLevel &&
-    compareEducationLevels(career.figures.educationLevel, maxEducationLevel) > 0
-  )
-    return false;
-  if (maxTrainingMonths !== null && assessment.trainingMonths > maxTrainingMonths) return false;
-  if (prefersHighSalary && (getAnnualMedian(career, profile.region) ?? 0) < MIN_HIGH_SALARY)
-    return false;
-  return (
-    !excludesEarlierCareers ||
-    earlierReplies.every(({ careerIds }) => !careerIds.includes(career.id))
+function getMinMedian({ criteria: { salaryPreference }, profile }: SelectionInput): number {
+  if (!salaryPreference || salaryPreference === 'highest') return 0;
+  const currentMedian =
+    profile.currentCareer && getAnnualMedian(profile.currentCareer, profile.region);
+  return salaryPreference === 'higher' && currentMedian
+    ? currentMedian * MIN_HIGHER_SALARY_RATIO
+    : MIN_HIGH_SALARY;
+}
+
+function createCriteriaFilter(
+  input: SelectionInput,
+): (career: CareerRecord, trainingMonths: number) => boolean {
+  const { criteria, profile, earlierReplies, messageText } = input;
+  const { maxEducationLevel, maxTrainingMonths = Infinity, prefersLowAiExposure } = criteria;
+  const minMedian = getMinMedian(input);
+  const excludedIds = isAlternativesRequest(messageText)
+    ? earlierReplies.flatMap(({ careerIds }) => careerIds)
+    : [];
+  return (career, trainingMonths) =>
+    trainingMonths <= maxTrainingMonths &&
+    (!maxEducationLevel ||
+      compareEducationLevels(career.figures.educationLevel, maxEducationLevel) <= 0) &&
+    (!minMedian || (getAnnualMedian(career, profile.region) ?? 0) >= minMedian) &&
+    (!prefersLowAiExposure ||
+      career.figures.aiExposure === 'low' ||
+      career.figures.aiExposure === 'moderate') &&
+    !excludedIds.includes(career.id);
+}
+
+/**
+ * The salary, when the user asks for the highest. Otherwise careers that match an interest in this
+ * message come before those that match only older facts.
+ */
+function createPriorityFunction({
+  criteria,
+  profile,
+  statedFacts,
+}: SelectionInput): (entry: CareerEntry) => number {
+  if (criteria.salaryPreference === 'highest')
+    return ({ career }) => getAnnualMedian(career, profile.region) ?? 0;
+  const statedInterests = profile.interests.filter(({ fact }) =>
+    statedFacts.some((statedFact) => isDuplicateFact(fact, statedFact)),
   );
+  return (entry) => Number(getMaxStrength(statedInterests, entry) >= MIN_MATCH_STRENGTH);
 }
 
-/** Careers that match an interest in this message come before those that match only older facts. */
-function sortByStatedInterests(
-  { catalog, statedFacts }: SelectionInput,
-  careers: CareerRecord[],
-): CareerRecord[] {
-  const { interests } = buildUserProfile(catalog.matchingIndex, statedFacts);
-  const isMatch = (career: CareerRecord): boolean =>
-    getMaxStrength(interests, requireEntry(catalog.matchingIndex, career)) >= MIN_MATCH_STRENGTH;
-  return careers.toSorted((first, second) => Number(isMatch(second)) - Number(isMatch(first)));
+function selectInCategories(input: SelectionInput, categories: CareerCategory[]): Selection {
+  const { recommendations, blockingLimits } = recommendCareers(
+    input.catalog.matchingIndex,
+    input.profile,
+    {
+      limit: MAX_CONTEXT_CAREER_COUNT,
+      categories,
+      isEligible: createCriteriaFilter(input),
+      getPriority: createPriorityFunction(input),
+    },
+  );
+  const careers = recommendations.map(({ career }) => career);
+  return createSelection(assignRelation('recommended', careers), blockingLimits);
 }
 
-function getCandidateCount({ criteria, statedFacts }: SelectionInput): number {
-  if (Object.values(criteria).some(Boolean)) return FILTERED_CANDIDATE_COUNT;
-  return statedFacts.length > 0 ? REORDERED_CANDIDATE_COUNT : MAX_CONTEXT_CAREER_COUNT;
-}
-
+/** Keeps to the requested field, else to the counselor's while a career there meets the criteria. */
 export function selectRecommended(input: SelectionInput): Selection {
-  const { catalog, counselor, profile, criteria } = input;
+  const { catalog, counselor, criteria } = input;
   const topicCareers = findMentionedCareers(catalog.searchIndex, criteria.topic ?? '');
-  const { recommendations, blockingLimits } = recommendCareers(catalog.matchingIndex, profile, {
-    limit: getCandidateCount(input),
-    categories:
-      topicCareers.length > 0
-        ? topicCareers.map((career) => career.category)
-        : counselor.categories,
-  });
-  const careers = recommendations
-    .filter((recommendation) => meetsCriteria(recommendation, input))
-    .map(({ career }) => career);
-  return createSelection(
-    assignRelation('recommended', sortByStatedInterests(input, careers)),
-    blockingLimits,
-  );
+  if (topicCareers.length > 0)
+    return selectInCategories(
+      input,
+      topicCareers.map(({ category }) => category),
+    );
+  const selection = selectInCategories(input, counselor.categories);
+  const isFieldExhausted = selection.careers.length === 0 && selection.blockingLimits.length === 0;
+  return isFieldExhausted ? selectInCategories(input, []) : selection;
 }

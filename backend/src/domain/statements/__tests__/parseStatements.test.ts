@@ -33,6 +33,10 @@ describe('parseStatements', () => {
     ["I'm looking for a remote job", 'goals', 'wants a remote job'],
     ["I'm pretty introverted", 'personality', 'introverted'],
     ["I'm a bit of an introvert", 'personality', 'introverted'],
+    ['I was civil engineer in Ukraine 12 years', 'experience', 'former civil engineer, 12 years'],
+    ["I'm an army vet", 'experience', 'served in the military'],
+    ['im in sales', 'experience', 'works in sales'],
+    ['I managed a store for 3 years', 'experience', 'managed a store, 3 years'],
     ['I used to be a teacher', 'experience', 'former teacher'],
     ['I have worked in retail for 10 years', 'experience', 'works in retail, 10 years'],
   ])('reads %j as an untyped note under %s', (message, category, text) => {
@@ -53,8 +57,8 @@ describe('parseStatements', () => {
   });
 
   it.each([
-    ["I'm 34 and love hiking", ['aged 25-34', 'loves hiking']],
-    ["I'm 34 and a nurse", ['aged 25-34', 'nurse']],
+    ["I'm 34 and love hiking", ['aged 25–34', 'loves hiking']],
+    ["I'm 34 and a nurse", ['aged 25–34', 'nurse']],
     [
       'I love design and being outside. Suggest careers for me.',
       ['loves design', 'loves being outside'],
@@ -108,6 +112,15 @@ describe('parseStatements', () => {
     'I need $20,000 for tuition',
     'I have 2 years of training',
     "I'm a bit lost",
+    "I'm hesitant",
+    'im tired rn',
+    'I am not training',
+    "I can't take a pay cut",
+    "I'm considering nurse",
+    'I was told nurse',
+    'driving a truck',
+    'I have not had any training',
+    'My mom drives a bus',
     "I'm a single mother",
     "I'm a student",
     "I'm a beginner",

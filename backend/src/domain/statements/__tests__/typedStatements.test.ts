@@ -29,6 +29,7 @@ describe('parseStatements with typed statements', () => {
 
   it.each([
     ['im 17', '13-17'],
+    ['im a junior in high school', '13-17'],
     ['I am twenty-four', '18-24'],
     ['I just turned 35', '35-44'],
     ['61 years old', '55+'],
@@ -56,6 +57,10 @@ describe('parseStatements with typed statements', () => {
   it.each([
     ['I dropped out of high school', 'none'],
     ['I got my GED', 'high_school'],
+    ['some college, no degree', 'certificate'],
+    ['I dropped out of college', 'certificate'],
+    ['just graduated w a psych degree', 'bachelor'],
+    ['bsn', 'bachelor'],
     ['I have a welding certificate', 'certificate'],
     ['i have an associates degree', 'associate'],
     ['I have a computer science degree', 'bachelor'],
@@ -69,6 +74,20 @@ describe('parseStatements with typed statements', () => {
     ["I'm a nurse", 'nurse', 'nurse'],
     ['I’ve been an RN for 6 years', 'RN', 'RN, 6 years'],
     ['I work as a line cook at a diner', 'line cook', 'line cook'],
+    [
+      'im a 5th grade teacher, 11 years in and burnt out',
+      '5th grade teacher',
+      '5th grade teacher, 11 years',
+    ],
+    ['senior software dev here, 10 yrs.', 'senior software dev', 'senior software dev, 10 years'],
+    ['ive been a cna 4 yrs', 'CNA', 'CNA, 4 years'],
+    ['I am civil engineer', 'civil engineer', 'civil engineer'],
+    [
+      'got laid off after 15 yrs managing a grocery store',
+      'store manager',
+      'store manager, 15 years',
+    ],
+    ['I drive a truck', 'truck driver', 'truck driver'],
     ['I lost my job as a welder', 'welder', 'welder'],
     ["I'm a Software Engineer at a bank", 'software engineer', 'software engineer'],
   ])('reads the current job of %j as %s', (message, value, text) => {
@@ -80,6 +99,7 @@ describe('parseStatements with typed statements', () => {
     ['I make $45k and want at least 60k', 60_000],
     ["I can't go below $25/hr", 52_000],
     ['I need a job that pays $70k or more', 70_000],
+    ['i make about 65k now and cant go lower', 65_000],
     ['My minimum is 5k a month', 60_000],
     ["I'm hoping for $60-70k", 60_000],
   ])('reads the minimum salary of %j as %i', (message, value) => {
@@ -92,6 +112,8 @@ describe('parseStatements with typed statements', () => {
     ['I could study for a year and a half', 18],
     ["I don't want to study for more than six months", 6],
     ["I can't go back to school", 0],
+    ["I can't do any training", 0],
+    ['i dont want to go back to school', 0],
   ])('reads the training limit of %j as %i months', (message, value) => {
     expect(parseStatements(message)).toMatchObject([{ attribute: 'maxTrainingMonths', value }]);
   });

@@ -1,12 +1,15 @@
 import { ageBandSchema } from '../../../schemas/memory.ts';
 import { anyOf } from '../../text/anyOf.ts';
 import { parseNumber, SPELLED_BELOW_HUNDRED } from '../../money/numbers.ts';
-import { findRegionCode, getRegionName, REGION_NAMES } from '../../regions/regions.ts';
+import { findRegionCode, REGION_NAMES } from '../../regions/regions.ts';
 import type { StatementContent } from '../statement.ts';
-import { createRule } from './statementRule.ts';
+import { createRule, createTypedContent } from './statementRule.ts';
 
 const AGE = `(?<age>\\d\\d|${SPELLED_BELOW_HUNDRED})`;
 const YEARS_OLD = '[ -]?(?:(?:years?|yrs?)[ -]old|y/?o)\\b';
+
+/** Any age in the band of the high school years before the last. */
+const HIGH_SCHOOL_AGE = 16;
 
 const LIVE_IN = anyOf(
   '(?:lives?|reside|(?:am )?(?:living|based|located)|have (?:lived|been living)) (?:in|near)',
@@ -28,6 +31,10 @@ export const DEMOGRAPHIC_RULES = [
     describeAge,
   ),
   createRule(`(?:am )?(?:an? )?${AGE}${YEARS_OLD}.*`, describeAge),
+  createRule('(?<age>\\d\\d)[mf]\\b.*', describeAge),
+  createRule('am (?:in (?:9|10|11)th grade|an? (?:freshman|sophomore|junior) in high school)', () =>
+    describeAge({ age: String(HIGH_SCHOOL_AGE) }),
+  ),
   // "Columbus, Ohio" is read as a list of two places, of which the second is a region.
   createRule(
     `${LIVE_IN} (?!not )(?<item>.+?)(?: (?:with|for|since|last|this|in|from|near|to) .*)?`,
@@ -40,24 +47,12 @@ export const DEMOGRAPHIC_RULES = [
 
 function describeAge({ age = '' }: { age?: string }): StatementContent | null {
   const ageBand = ageBandSchema.options.findLast((band) => parseInt(band) <= parseNumber(age));
-  if (!ageBand) return null;
-  return {
-    category: 'demographics',
-    text: `aged ${ageBand}`,
-    attribute: 'ageBand',
-    value: ageBand,
-  };
+  return ageBand ? createTypedContent({ attribute: 'ageBand', value: ageBand }) : null;
 }
 
 function describeRegion({ item = '' }: { item?: string }): StatementContent | null {
   const regionCode = findRegionInLocation(item.replaceAll('.', ''));
-  if (!regionCode) return null;
-  return {
-    category: 'demographics',
-    text: `lives in ${getRegionName(regionCode)}`,
-    attribute: 'region',
-    value: regionCode,
-  };
+  return regionCode ? createTypedContent({ attribute: 'region', value: regionCode }) : null;
 }
 
 /** Finds the region that ends "rural Ohio" or "Austin TX", or that begins "New York City". */

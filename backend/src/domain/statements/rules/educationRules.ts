@@ -1,8 +1,7 @@
 import type { EducationLevel } from '../../../schemas/careerEnums.ts';
-import { EDUCATION_PHRASES } from '../../careers/education.ts';
 import { anyOf } from '../../text/anyOf.ts';
 import type { StatementContent } from '../statement.ts';
-import { createRule, ITEM, type StatementRule } from './statementRule.ts';
+import { createRule, createTypedContent, ITEM, type StatementRule } from './statementRule.ts';
 
 const CREDENTIALS: [EducationLevel, string][] = [
   ['doctorate', 'ph\\.?d|doctorate|doctoral|jd|md|(?:law|medical)(?= degree)'],
@@ -18,15 +17,16 @@ const CREDENTIAL = `${anyOf(...CREDENTIALS.map(([, source]) => source))}\\.?`;
 const HOLD = '(?:have|has|with|hold|graduated with|(?:have )?(?:got|earned|finished|completed))';
 const HAVE_A = anyOf(
   `(?:only )?${HOLD} (?:only )?(?:an? |my )?`,
-  "(?=bachelor|master'?s|associate'?s|high school|ged)", // a fragment
+  "(?=bachelor|master'?s|associate'?s|high school|ged|(?:bsn|msn|mba|phd)\\b)", // a fragment
 );
 const DETAILS = '(?: (?:in|of|from|last|this|with) .*)?';
 /** The field in "a biology degree". */
 const FIELD_ADJECTIVE = `(?!(?:no|an?|my|${CREDENTIAL})(?: |$))(?<field>\\w+(?: \\w+)?)`;
 const NOT_FINISHED = anyOf(
   'dropped out of',
-  '(?:did not|never) (?:finish(?:ed)?|graduated?(?: from)?|go to|went to)',
+  '(?:did not|never) (?:finish(?:ed)?|graduated?(?: from)?)',
 );
+const NOT_ATTENDED = '(?:did not|never) (?:go|went) to';
 const FINISHED = '(?:only |have )?(?:finished|completed|graduated(?: from)?)';
 const LACK = '(?:(?:have |has |with )?no|do not have an?)';
 
@@ -36,22 +36,21 @@ const OTHER_WORDINGS: [EducationLevel, string][] = [
     'bachelor',
     `${FINISHED} (?:college|university)${DETAILS}|am a (?:recent )?college grad(?:uate)?`,
   ],
-  [
-    'high_school',
-    `${LACK} (?:college |university )?degree(?: yet)?|${LACK} college|(?:have )?some college`,
-  ],
-  ['high_school', `${NOT_FINISHED} (?:college|university)${DETAILS}`],
+  ['high_school', `${LACK} (?:college |university )?degree(?: yet)?|${LACK} college`],
+  ['certificate', `(?:(?:${HOLD}|did) )?some college(?: credits?| no degree)?`],
+  ['certificate', `${NOT_FINISHED} (?:college|university)${DETAILS}`],
+  ['high_school', `${NOT_ATTENDED} (?:college|university)${DETAILS}`],
   ['high_school', `${FINISHED} high school${DETAILS}|am a high school grad(?:uate)?`],
-  ['none', `${NOT_FINISHED} high school${DETAILS}|${LACK} (?:high school )?diploma`],
+  [
+    'none',
+    `${anyOf(NOT_FINISHED, NOT_ATTENDED)} high school${DETAILS}|${LACK} (?:high school )?diploma`,
+  ],
 ];
 
 function createLevelRule(level: EducationLevel, source: string): StatementRule {
-  return createRule(source, () => ({
-    category: 'demographics',
-    text: `has ${EDUCATION_PHRASES[level]}`,
-    attribute: 'educationLevel',
-    value: level,
-  }));
+  return createRule(source, () =>
+    createTypedContent({ attribute: 'educationLevel', value: level }),
+  );
 }
 
 function describeStudies(verb: string, field = ''): StatementContent {

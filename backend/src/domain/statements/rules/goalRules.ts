@@ -17,7 +17,7 @@ const NOT_REQUEST = `(?!${anyOf(
 )}\\b)`;
 const NOT_LONE_VERB = '(?!(?:be|become|do|get|find|try|make|go|start|take|pursue)$)';
 /** These wordings are dislikes; see interestRules. */
-const NOT_DISLIKE = '(?!get out of)';
+const NOT_DISLIKE = '(?!get (?:out of|away from))';
 
 const WORK_ACTIVITY = 'to (?:work(?! in )|be an?|sit|manage|travel|deal with)\\b.*';
 const WORK_QUALITY = anyOf(

@@ -45,7 +45,7 @@ const DISLIKES = {
     `(?:am )?(?:not|no longer) ${INTERESTED_IN}`,
     '(?:have )?no interest in',
     '(?:do not|never) want to (?:work in|go into)',
-    'want (?:to get )?out of',
+    '(?:want|need) (?:to get )?(?:out of|away from)',
   ),
 };
 

@@ -1,13 +1,11 @@
 import { maxTrainingMonthsSchema } from '../../../schemas/memory.ts';
-import { formatSalary } from '../../careers/salary.ts';
 import { anyOf } from '../../text/anyOf.ts';
 import { findMoneyAmounts } from '../../money/findMoneyAmounts.ts';
 import { convertToAnnualSalary } from '../../money/parseAnnualSalary.ts';
-import { formatDuration } from '../../text/text.ts';
 import { CAREER_REQUEST } from '../selectOwnClauses.ts';
 import type { StatementContent } from '../statement.ts';
 import { DURATION, parseMonths } from './duration.ts';
-import { createRule, type Groups } from './statementRule.ts';
+import { createRule, createTypedContent, type Groups } from './statementRule.ts';
 
 const REQUIRE = anyOf(
   '(?:would |will )?(?:needs?|wants?|requires?)|would like|must|have to|hope',
@@ -43,11 +41,16 @@ const SALARY_FLOORS = [
   `(?:have |with )?(?:an? )?(?<amount>.{2,30}?)(?:\\+| (?:${MINIMUM}|or more|at least)\\b).*`,
 ];
 
+/** With "I make $65k" in the same message, that amount is the floor. */
+const NO_SALARY_CUT =
+  'can not (?:go (?:any )?lower|(?:take|afford) (?:less|a pay cut))(?: than that)?';
+const OWN_SALARY_PATTERN = /\bi (?:make|earn) (?:about |around )?(?<amount>.+)/i;
+
 const TRAIN = '(?:(?:re)?train|study|learn|(?:go|be)(?: back)? (?:to|in) (?:school|college))';
 const TRAINING = '(?:(?:re)?training|study(?:ing)?|school(?:ing)?|college|education|learning)';
 const CAN = '(?:can|could|(?:am |would be )?(?:willing|able|happy|ready) to)(?! not)';
 const AT_MOST = '(?:up to|at most|no more than|less than|under|within|max(?:imum)?(?: of)?|only)';
-const REFUSE = '(?:can not|will not|do not want)';
+const REFUSE = '(?:can not|will not|do not want|(?:am )?not(?: willing| able|(?= going back)))';
 const FOR_TRAINING = `(?: or less| max| at most)? ${anyOf(
   `to ${TRAIN}`,
   `(?:(?:of|for|on|in|to) )?(?:more )?${TRAINING}`,
@@ -64,13 +67,17 @@ const TRAINING_LIMITS = [
   `${REFUSE}(?: to)? ${TRAIN}(?: for)? (?:more|longer) than ${DURATION}`,
 ];
 const NO_TRAINING = anyOf(
-  'can not (?:afford to )?(?:retrain|go back to (?:school|college))',
-  `can not (?:do|afford) (?:any )?more ${TRAINING}`,
+  `${REFUSE}(?: afford)?(?: to)? (?:retrain|go(?:ing)? back to (?:school|college))`,
+  `${REFUSE}(?: to)?(?: do| afford| take)? (?:any(?: more| further)?|more|further) ${TRAINING}`,
+  `${REFUSE}(?: to)?(?: do| afford)? (?:re)?training|no (?:more|further) ${TRAINING}`,
   `(?:(?:have )?no|do not have(?: the| any)?) time (?:to ${TRAIN}|for (?:more )?${TRAINING})`,
 );
 
 export const LIMIT_RULES = [
   ...SALARY_FLOORS.map((source) => createRule(source, describeMinSalary)),
+  createRule(NO_SALARY_CUT, (_groups, message) =>
+    describeMinSalary(OWN_SALARY_PATTERN.exec(message)?.groups ?? {}),
+  ),
   ...TRAINING_LIMITS.map((source) =>
     createRule(source, (groups) => describeTrainingLimit(parseMonths(groups))),
   ),
@@ -81,19 +88,10 @@ function describeMinSalary({ amount: text = '' }: Groups): StatementContent | nu
   const [amount] = findMoneyAmounts(text);
   if (amount?.start !== 0 || COST_PATTERN.test(text.slice(amount.phraseEnd))) return null;
   const value = convertToAnnualSalary(amount);
-  if (value === null) return null;
-  return {
-    category: 'goals',
-    text: `earn at least ${formatSalary(value, 'year')}`,
-    attribute: 'minSalary',
-    value,
-  };
+  return value === null ? null : createTypedContent({ attribute: 'minSalary', value });
 }
 
 function describeTrainingLimit(months: number | null): StatementContent | null {
   const value = maxTrainingMonthsSchema.safeParse(months).data;
-  if (value === undefined) return null;
-  const text =
-    value === 0 ? 'no time for more training' : `train for up to ${formatDuration(value)}`;
-  return { category: 'goals', text, attribute: 'maxTrainingMonths', value };
+  return value === undefined ? null : createTypedContent({ attribute: 'maxTrainingMonths', value });
 }

@@ -1,3 +1,5 @@
+import type { TypedValue } from '../../../schemas/memory.ts';
+import { createTypedFactContent } from '../../memory/typedFacts.ts';
 import { anyOf } from '../../text/anyOf.ts';
 import type { StatementContent } from '../statement.ts';
 
@@ -11,6 +13,13 @@ export interface StatementRule {
 
 export function createRule(source: string, read: StatementRule['read']): StatementRule {
   return { pattern: new RegExp(`^(?:${source})$`, 'id'), read };
+}
+
+export function createTypedContent(
+  typedValue: TypedValue & Pick<StatementContent, 'value'>,
+): StatementContent {
+  const { category, text } = createTypedFactContent(typedValue);
+  return { category, text, ...typedValue };
 }
 
 /** Words that begin a reference, a request or a new clause, and so cannot begin a list item. */

@@ -9,6 +9,7 @@ describe('detectIntent', () => {
     ['reccomend some carrers', 'suggest_careers'],
     ['jobs working with animals', 'suggest_careers'],
     ['Which career is best for me?', 'suggest_careers'],
+    ['what should i do after high school', 'suggest_careers'],
     ['How well do I fit Welder?', 'assess_fit'],
     ['Is data analyst a good move for me?', 'assess_fit'],
     ['should i be a nurse', 'assess_fit'],
@@ -18,6 +19,8 @@ describe('detectIntent', () => {
     ['nurse vs teacher', 'compare_careers'],
     ['Should I be a plumber or an HVAC technician?', 'compare_careers'],
     ['make me a plan', 'create_plan'],
+    ['ok plan for that', 'create_plan'],
+    ['please make plan for civil engineer', 'create_plan'],
     ['plan please', 'create_plan'],
   ])('reads "%s" as %s', (text, expectedIntent) => {
     expect(detectIntent(text)).toBe(expectedIntent);

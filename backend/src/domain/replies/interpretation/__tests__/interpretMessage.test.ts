@@ -37,6 +37,7 @@ describe('interpretMessage', () => {
   it.each([
     ['I’m a cashier. How well do I fit welder?', ['Welder']],
     ['I love animals and design', []],
+    ['Marine vet, and I have the GI bill', []],
     ['Should I be a civil or a mechanical engineer?', ['Civil engineer', 'Mechanical engineer']],
     ['How do I go from server to restaurant manager?', ['Restaurant server', 'Restaurant manager']],
   ])('finds the requested careers of "%s"', (text, expectedTitles) => {
@@ -48,6 +49,8 @@ describe('interpretMessage', () => {
     ['what about the last?', ['Lawyer']],
     ['compare the first two', ['Electrician', 'Plumber']],
     ['compare the 1st and 3rd', ['Electrician', 'Lawyer']],
+    ['2', ['Plumber']],
+    ['tell me about #3', ['Lawyer']],
     ['what is the first step', []],
     ['what should I do first?', []],
   ])('resolves "%s" against the latest cards', (text, expectedTitles) => {
@@ -65,6 +68,11 @@ describe('interpretMessage', () => {
 
   it.each([
     ['a new fact after cards', 'I hate sales', CARDS_REPLY, 'suggest_careers'],
+    ['a condition after cards', 'dont want grad school', CARDS_REPLY, 'suggest_careers'],
+    ['a question about the cards', 'do they pay well', CARDS_REPLY, null],
+    ['a salary negotiation', 'i need more money from my boss', CARDS_REPLY, null],
+    ['a choice of two careers', 'mechanic or electrician', CARDS_REPLY, 'compare_careers'],
+    ['a topic before any career', 'animals', {}, 'suggest_careers'],
     ['a rejected card', 'not the first one', CARDS_REPLY, 'suggest_careers'],
     ['a new fact beside a question', 'I live in Ohio, what do they pay?', CARDS_REPLY, null],
     ['the career that a fit check asked for', 'welder', { intent: 'assess_fit' }, 'assess_fit'],
@@ -79,10 +87,12 @@ describe('interpretMessage', () => {
     expect(interpretText(text, [reply]).intent).toBe(expectedIntent);
   });
 
-  it('reads "what can i do" after a background as a request for suggestions', () => {
-    expect(interpretText('i was a cashier for 5 years. what can i do').intent).toBe(
-      'suggest_careers',
-    );
+  it.each([
+    ['i was a cashier for 5 years. what can i do', 'suggest_careers'],
+    ['im 17 and i like drawing. what should i study next year', 'suggest_careers'],
+    ['im a cashier. what should i do about my boss', null],
+  ])('reads the open question in "%s" as %s', (text, expectedIntent) => {
+    expect(interpretText(text).intent).toBe(expectedIntent);
   });
 
   it('reads a first message as the answer to the greeting', () => {

@@ -31,6 +31,13 @@ describe('parseAnswerStatements', () => {
     expect(parseAnswerStatements(text, 'What do you enjoy?')).toEqual([]);
   });
 
+  it.each([
+    ['not nursing', ['not interested in nursing']],
+    ['not really', []],
+  ])('reads the refusal "%s" as %j', (text, expectedNotes) => {
+    expect(parseAnswerStatements(text).map((statement) => statement.text)).toEqual(expectedNotes);
+  });
+
   it('reads nothing into a phrase that answers no question', () => {
     expect(parseAnswerStatements('animals', 'Here are three careers.')).toEqual([]);
   });
