@@ -24,7 +24,7 @@ export interface SkippedCareer {
 }
 
 /** A career joined with everything that a complete record requires. */
-export interface JoinedCareer extends OnetCareer {
+interface JoinedCareer extends OnetCareer {
   blsCode: string;
   salary: Salary;
   projection: Projection;

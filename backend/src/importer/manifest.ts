@@ -1,6 +1,6 @@
 import { dirname, resolve } from 'node:path';
 import { z } from 'zod';
-import { readJsonFile } from './readJsonFile.ts';
+import { readJsonFile } from '../files/jsonFiles.ts';
 
 export interface ProjectionPeriod {
   startYear: number;

@@ -4,7 +4,7 @@ import { readManifest } from './manifest.ts';
 import { readSourceTables, type ProgressListener } from './readSourceTables.ts';
 import { resolveDuplicateTitles } from './text/resolveDuplicateTitles.ts';
 
-export interface PublishedCatalog extends CatalogData {
+interface PublishedCatalog extends CatalogData {
   skippedCareers: SkippedCareer[];
 }
 

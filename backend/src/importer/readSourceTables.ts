@@ -50,10 +50,10 @@ export async function readSourceTables(
 ): Promise<SourceTables> {
   function readSource<Table>(
     filePath: string,
-    read: (filePath: string) => Promise<Table>,
+    readWorkbook: (filePath: string) => Promise<Table>,
   ): Promise<Table> {
     onProgress(`Reading ${basename(filePath)}`);
-    return read(filePath);
+    return readWorkbook(filePath);
   }
   const getOnetPath = (tableName: string): string => join(onet.directory, `${tableName}.xlsx`);
   const { aiExposureFile } = projections;

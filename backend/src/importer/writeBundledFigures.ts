@@ -1,17 +1,11 @@
-import { readdir, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { z } from 'zod';
+import { listJsonFiles, readJsonFile } from '../files/jsonFiles.ts';
 import { bundledCareerSchema, type CatalogData } from '../schemas/catalog.ts';
-import { readJsonFile } from './readJsonFile.ts';
 
 /** The file of a newly written career has no figures yet. */
 const careerFileSchema = bundledCareerSchema.extend({ figures: z.unknown().optional() });
-
-async function listCareerFiles(catalogDirectory: string): Promise<string[]> {
-  const careersDirectory = join(catalogDirectory, 'careers');
-  const paths = await readdir(careersDirectory, { recursive: true });
-  return paths.filter((path) => path.endsWith('.json')).map((path) => join(careersDirectory, path));
-}
 
 function writeJsonFile(filePath: string, value: object): Promise<void> {
   return writeFile(filePath, `${JSON.stringify(value, null, 2)}\n`);
@@ -27,7 +21,7 @@ export async function writeBundledFigures(
 ): Promise<number> {
   const figuresById = new Map(publishedCatalog.careers.map(({ id, figures }) => [id, figures]));
   const careersByPath = new Map<string, object>();
-  for (const filePath of await listCareerFiles(catalogDirectory)) {
+  for (const filePath of await listJsonFiles(join(catalogDirectory, 'careers'))) {
     const career = await readJsonFile(filePath, careerFileSchema);
     const figures = figuresById.get(career.id);
     if (!figures)

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import readExcelFile, { type Row, type Sheet } from 'read-excel-file/node';
 import type { z } from 'zod';
 import { collapseWhitespace } from '../../domain/text/text.ts';
-import { createFileError } from '../fileError.ts';
+import { createFileError } from '../../files/createFileError.ts';
 import { normalizeLabel } from './cells.ts';
 
 /** A header row may follow this many title or empty rows. */

@@ -1,7 +1,7 @@
-import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { z } from 'zod';
+import type { z } from 'zod';
+import { listJsonFiles, readJsonFile } from '../../files/jsonFiles.ts';
 import {
   bundledCareerSchema,
   catalogReleaseSchema,
@@ -11,23 +11,13 @@ import { counselorRecordSchema, type CounselorRecord } from '../../schemas/couns
 
 export const CATALOG_DIRECTORY = fileURLToPath(new URL('../../../catalog', import.meta.url));
 
-async function readDataFile<Data>(relativePath: string, schema: z.ZodType<Data>): Promise<Data> {
-  const result = schema.safeParse(
-    JSON.parse(await readFile(path.join(CATALOG_DIRECTORY, relativePath), 'utf8')),
-  );
-  if (!result.success)
-    throw new Error(`catalog/${relativePath} is invalid:\n${z.prettifyError(result.error)}`);
-  return result.data;
-}
-
 async function readDataDirectory<Data>(
   directoryName: string,
   schema: z.ZodType<Data>,
 ): Promise<Data[]> {
-  const fileNames = await readdir(path.join(CATALOG_DIRECTORY, directoryName), { recursive: true });
   const records: Data[] = [];
-  for (const fileName of fileNames.filter((name) => name.endsWith('.json')).sort()) {
-    records.push(await readDataFile(path.join(directoryName, fileName), schema));
+  for (const filePath of await listJsonFiles(path.join(CATALOG_DIRECTORY, directoryName))) {
+    records.push(await readJsonFile(filePath, schema));
   }
   return records;
 }
@@ -35,7 +25,7 @@ async function readDataDirectory<Data>(
 export async function readBundledCatalog(): Promise<CatalogData> {
   const careers = await readDataDirectory('careers', bundledCareerSchema);
   return {
-    release: await readDataFile('release.json', catalogReleaseSchema),
+    release: await readJsonFile(path.join(CATALOG_DIRECTORY, 'release.json'), catalogReleaseSchema),
     careers: careers.map((career) => ({
       ...career,
       isBundled: true,

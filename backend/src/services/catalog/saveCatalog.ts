@@ -12,7 +12,7 @@ import {
 import type { CareerRecord, CatalogData } from '../../schemas/catalog.ts';
 import { readBundledCatalog, readBundledCounselors } from './bundledCatalog.ts';
 
-export interface ImportCounts {
+interface ImportCounts {
   addedCount: number;
   changedCount: number;
   unchangedCount: number;

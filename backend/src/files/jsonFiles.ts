@@ -1,6 +1,7 @@
-import { readFile } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { z } from 'zod';
-import { createFileError } from './fileError.ts';
+import { createFileError } from './createFileError.ts';
 
 async function readJsonValue(filePath: string): Promise<unknown> {
   try {
@@ -20,4 +21,13 @@ export async function readJsonFile<Value>(
     throw new Error(`${filePath} is invalid:\n${z.prettifyError(result.error)}`);
   }
   return result.data;
+}
+
+/** Returns the sorted paths of the JSON files in `directory` and its subdirectories. */
+export async function listJsonFiles(directory: string): Promise<string[]> {
+  const relativePaths = await readdir(directory, { recursive: true });
+  return relativePaths
+    .filter((relativePath) => relativePath.endsWith('.json'))
+    .map((relativePath) => join(directory, relativePath))
+    .sort();
 }
