@@ -1,7 +1,7 @@
 import assert from 'node:assert';
 import { parseFactChanges, parseFactRequest } from '../../domain/memory/factContent.ts';
 import { isConflictingFact } from '../../domain/memory/planFactWrite.ts';
-import { AppError, createNotFoundError } from '../../errors.ts';
+import { createNotFoundError } from '../../errors.ts';
 import { deleteFitScores } from '../../repositories/fitScores.ts';
 import {
   deleteAllFacts,
@@ -12,6 +12,7 @@ import {
 import { runWithUserLock, updateUser } from '../../repositories/users.ts';
 import type { Page } from '../../schemas/common.ts';
 import type { CreateFactRequest, MemoryFact, UpdateFactRequest } from '../../schemas/memory.ts';
+import { assertKnownCareers } from '../careers/assertKnownCareers.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { writeEnteredFacts } from './writeFacts.ts';
 
@@ -27,12 +28,7 @@ export async function addMemoryFact(
   userId: string,
   request: CreateFactRequest,
 ): Promise<MemoryFact> {
-  const { careerId } = request;
-  if (careerId && !getCatalog().careersById.has(careerId)) {
-    throw new AppError('validation_failed', `careerId ${careerId} is not in the catalog`, {
-      fieldErrors: { careerId: 'That career isn’t available.' },
-    });
-  }
+  if (request.careerId) assertKnownCareers(getCatalog(), 'careerId', [request.careerId]);
   const content = parseFactRequest(request);
   const [fact] = await runWithUserLock(pool, userId, (transaction) =>
     writeEnteredFacts(transaction, userId, [content], 'manual', clock.now()),

@@ -1,32 +1,19 @@
 import { isCrisisMessage } from '../../domain/safety/isCrisisMessage.ts';
 import { AppError } from '../../errors.ts';
 import type { EmitReplyEvent } from '../../schemas/replyEvents.ts';
+import { assertKnownCareers } from '../careers/assertKnownCareers.ts';
 import type { Dependencies } from '../dependencies.ts';
 import { acceptMessage, type SendCommand } from './acceptMessage.ts';
 import { generateReply } from './generateReply.ts';
 
 const BUSY_RETRY_AFTER_SECONDS = 5;
 
-function assertKnownCareers({ getCatalog }: Dependencies, careerIds: string[] = []): void {
-  const unknownId = careerIds.find((careerId) => !getCatalog().careersById.has(careerId));
-  if (!unknownId) return;
-  throw new AppError(
-    'validation_failed',
-    `careerIds must name careers in the catalog; received ${unknownId}`,
-    {
-      fieldErrors: { careerIds: 'That career isn’t available.' },
-    },
-  );
-}
-
 function assertCapacity({ replyTasks, config }: Dependencies): void {
   if (replyTasks.getRunningCount() < config.MAX_RUNNING_REPLIES) return;
   throw new AppError(
     'server_busy',
     `This instance is running ${config.MAX_RUNNING_REPLIES} replies (MAX_RUNNING_REPLIES)`,
-    {
-      retryAfterSeconds: BUSY_RETRY_AFTER_SECONDS,
-    },
+    { retryAfterSeconds: BUSY_RETRY_AFTER_SECONDS },
   );
 }
 
@@ -50,7 +37,7 @@ export async function sendMessage(
   command: SendCommand,
   emitEvent: EmitReplyEvent,
 ): Promise<void> {
-  assertKnownCareers(dependencies, command.careerIds);
+  assertKnownCareers(dependencies.getCatalog(), 'careerIds', command.careerIds ?? []);
   const isCrisis = isCrisisMessage(command.text);
   if (!isCrisis) assertCapacity(dependencies);
   await dependencies.replyTasks.trackTask(runTurn(dependencies, command, isCrisis, emitEvent));
