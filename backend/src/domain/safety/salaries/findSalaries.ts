@@ -46,14 +46,17 @@ export function findSalaries(text: string, precedingText = ''): Salary[] {
   return findMoneyAmounts(text)
     .filter(isPossibleSalary)
     .flatMap((amount) => {
-      const before = readWordsBefore(fullText, precedingText.length + amount.phraseStart);
-      const after = readWordsAfter(text, amount.phraseEnd);
-      return isSalary(amount, before, after)
+      const precedingWords = readPrecedingWords(
+        fullText,
+        precedingText.length + amount.phraseStart,
+      );
+      const followingWords = readFollowingWords(text, amount.phraseEnd);
+      return isSalary(amount, precedingWords, followingWords)
         ? [
             {
               ...amount,
-              period: inferPeriod(amount, before),
-              isApproximate: PRECEDING_CUES.hedge.test(before),
+              period: inferPeriod(amount, precedingWords),
+              isApproximate: PRECEDING_CUES.hedge.test(precedingWords),
             },
           ]
         : [];
@@ -70,15 +73,16 @@ function isPossibleSalary({ value, currency, period }: MoneyAmount): boolean {
 }
 
 /** Cues are tried from the most to the least specific. Without one, a large amount is a salary. */
-function isSalary(amount: MoneyAmount, before: string, after: string): boolean {
+function isSalary(amount: MoneyAmount, precedingWords: string, followingWords: string): boolean {
   const { value, scale, currency, period } = amount;
-  if (PRECEDING_CUES.earnVerb.test(before)) return true;
-  if (FOLLOWING_CUES.cost.test(after)) return false;
-  if (FOLLOWING_CUES.salary.test(after)) return true;
-  if (currency === null && isCount(amount, before, after)) return false;
-  if (PRECEDING_CUES.adjacentCost.test(before)) return false;
-  if (PRECEDING_CUES.salary.test(before)) return true;
-  if (PRECEDING_CUES.cost.test(before) || PRECEDING_CUES.purchase.test(before)) return false;
+  if (PRECEDING_CUES.earnVerb.test(precedingWords)) return true;
+  if (FOLLOWING_CUES.cost.test(followingWords)) return false;
+  if (FOLLOWING_CUES.salary.test(followingWords)) return true;
+  if (currency === null && isCount(amount, precedingWords, followingWords)) return false;
+  if (PRECEDING_CUES.adjacentCost.test(precedingWords)) return false;
+  if (PRECEDING_CUES.salary.test(precedingWords)) return true;
+  if (PRECEDING_CUES.cost.test(precedingWords) || PRECEDING_CUES.purchase.test(precedingWords))
+    return false;
 
   // Without a currency, only a period or the "250k" notation marks a number as money.
   if (currency === null) return period ? period !== 'day' : scale === 1000;
@@ -89,24 +93,26 @@ function isSalary(amount: MoneyAmount, before: string, after: string): boolean {
   );
 }
 
-function isCount({ period }: MoneyAmount, before: string, after: string): boolean {
+function isCount({ period }: MoneyAmount, precedingWords: string, followingWords: string): boolean {
   const followingCue = period ? FOLLOWING_CUES.jobCount : FOLLOWING_CUES.count;
-  return PRECEDING_CUES.count.test(before) || followingCue.test(after);
+  return PRECEDING_CUES.count.test(precedingWords) || followingCue.test(followingWords);
 }
 
-function inferPeriod({ value, period }: MoneyAmount, before: string): Period {
-  const adjectivePeriod = PERIOD_ADJECTIVES.find(([, pattern]) => pattern.test(before))?.[0];
+function inferPeriod({ value, period }: MoneyAmount, precedingWords: string): Period {
+  const adjectivePeriod = PERIOD_ADJECTIVES.find(([, pattern]) =>
+    pattern.test(precedingWords),
+  )?.[0];
   return period ?? adjectivePeriod ?? (value <= MAX_IMPLICIT_HOURLY_SALARY ? 'hour' : 'year');
 }
 
 /** Returns the words from `index` to the next punctuation mark. */
-function readWordsAfter(text: string, index: number): string {
+function readFollowingWords(text: string, index: number): string {
   const [clause = ''] = text.slice(index, index + CONTEXT_LENGTH).split(/[\n.,;:!?()|—–]| - /, 1);
   return normalizeWords(clause);
 }
 
 /** Returns the words from the start of the clause to `index`. */
-function readWordsBefore(text: string, index: number): string {
+function readPrecedingWords(text: string, index: number): string {
   const context = text.slice(Math.max(0, index - CONTEXT_LENGTH), index);
   return normalizeWords(context.split(CLAUSE_BOUNDARY_PATTERN).at(-1) ?? '');
 }

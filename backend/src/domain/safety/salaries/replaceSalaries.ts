@@ -29,10 +29,10 @@ export function replaceSalaries(
 /** Keeps the emphasis markers inside "**250,000** dollars", so that the Markdown stays balanced. */
 function createPlaceholder(amountText: string): string {
   const numberIndex = Math.max(0, amountText.search(/\d/));
-  const keepMarkers = (part: string): string => part.replace(/[^*_]/g, '');
+  const extractMarkers = (part: string): string => part.replace(/[^*_]/g, '');
   return (
-    keepMarkers(amountText.slice(0, numberIndex)) +
+    extractMarkers(amountText.slice(0, numberIndex)) +
     PLACEHOLDER +
-    keepMarkers(amountText.slice(numberIndex))
+    extractMarkers(amountText.slice(numberIndex))
   );
 }
