@@ -14,7 +14,7 @@ const SOCKET_INACTIVITY_TIMEOUT_MS = 60_000;
 /** The time that other requests get to finish after the last reply. */
 const SHUTDOWN_GRACE_MS = 3_000;
 
-export interface RunningServer {
+interface RunningServer {
   port: number;
   /** Stops accepting connections and waits for running replies. Leaves the pool open. */
   stop(): Promise<void>;

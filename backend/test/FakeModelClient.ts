@@ -23,7 +23,7 @@ export class Barrier {
 }
 
 /** A string is yielded, an Error is thrown, and a Barrier stalls the call. */
-export type ModelStep = string | Error | Barrier;
+type ModelStep = string | Error | Barrier;
 
 export function createReplyTokens(reply: object = {}): string[] {
   const json = JSON.stringify({

@@ -1,8 +1,8 @@
 import { runWithUserLock, updateUser, type User } from '../src/repositories/users.ts';
 import { ApiClient, TEST_PASSWORD } from './ApiClient.ts';
-import { waitUntil } from './replyHelpers.ts';
 import type { TestServer } from './startTestServer.ts';
 import { queryRows } from './tableRows.ts';
+import { waitUntil } from './waitUntil.ts';
 
 export const NEW_PASSWORD = 'a brand new password';
 

@@ -27,7 +27,7 @@ export const OPERATIONS = Object.entries(openApiDocument.paths).flatMap(([path, 
   ),
 );
 
-export type Operation = (typeof OPERATIONS)[number];
+type Operation = (typeof OPERATIONS)[number];
 
 /** Rows for `it.each`, whose titles take the operation's name from `%s`. */
 export function listOperationCases(predicate: (operation: Operation) => boolean) {

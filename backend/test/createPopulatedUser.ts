@@ -1,6 +1,7 @@
 import { requestResetCode } from './accountFixtures.ts';
 import { NURSE_ID } from './catalogFixtures.ts';
 import { sendWithFacts, TEXAS_FACT, type ServerWithFakes } from './memoryFixtures.ts';
+import { createModelSuggestion } from './modelOutputFixtures.ts';
 
 export const PLAN_DRAFT = {
   title: 'Become a nurse',
@@ -24,9 +25,7 @@ export async function createPopulatedUser(server: ServerWithFakes) {
   await user.put(`/saved-careers/${NURSE_ID}`);
 
   server.model.setReply({
-    suggestions: [
-      { careerId: NURSE_ID, title: 'Nurse', fitScore: 72, reason: 'You like to help.' },
-    ],
+    suggestions: [createModelSuggestion({ fitScore: 72 })],
     plan: PLAN_DRAFT,
   });
   const { conversationId, messageId, reply, savedFacts } = await sendWithFacts(

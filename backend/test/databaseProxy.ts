@@ -7,15 +7,15 @@ import type { DatabaseConfig } from '../src/config.ts';
 export async function startDatabaseProxy({ DATABASE_URL }: DatabaseConfig) {
   const { hostname, port } = new URL(DATABASE_URL);
   const sockets = new Set<Socket>();
-  const silencedSockets = new Set<Socket>();
+  const unreachableSockets = new Set<Socket>();
   let isAvailable = true;
   let dropPattern: RegExp | null = null;
 
   function forwardData(source: Socket, destination: Socket) {
     sockets.add(source.setNoDelay());
-    source.on('data', (data) => silencedSockets.has(source) || destination.write(data));
+    source.on('data', (data) => unreachableSockets.has(source) || destination.write(data));
     source.on('error', () => source.destroy());
-    source.on('close', () => silencedSockets.has(source) || destination.end());
+    source.on('close', () => unreachableSockets.has(source) || destination.end());
   }
 
   const server = createServer((client) => {
@@ -50,6 +50,6 @@ export async function startDatabaseProxy({ DATABASE_URL }: DatabaseConfig) {
     /** Forwards the next statement that matches, and closes its connection before the result. */
     dropNextResult: (pattern: RegExp) => void (dropPattern = pattern),
     /** Discards the traffic of the open connections, without telling either side. */
-    silenceConnections: () => sockets.forEach((socket) => silencedSockets.add(socket)),
+    discardTraffic: () => sockets.forEach((socket) => unreachableSockets.add(socket)),
   };
 }

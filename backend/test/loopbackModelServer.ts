@@ -20,7 +20,7 @@ interface ModelRequest {
 }
 
 /** `signal` aborts when the connection closes. A responder that throws resets the connection. */
-export type Responder = (response: ServerResponse, signal: AbortSignal) => void | Promise<void>;
+type Responder = (response: ServerResponse, signal: AbortSignal) => void | Promise<void>;
 
 /** Text and bytes are written, an Error resets the connection, and a Barrier stalls the stream. */
 export type StreamStep = string | Uint8Array | Error | Barrier;
@@ -35,7 +35,7 @@ export function createDeltaFrame(delta: object, finishReason: string | null = nu
   return createFrame({ choices: [{ index: 0, delta, finish_reason: finishReason }] });
 }
 
-export function createContentFrames(tokens: string[]): string[] {
+function createContentFrames(tokens: string[]): string[] {
   return tokens.map((content) => createDeltaFrame({ content }));
 }
 

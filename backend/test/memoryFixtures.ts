@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { runTransaction } from '../src/db/queries.ts';
 import { buildReplyPrompt } from '../src/prompts/replyPrompt.ts';
-import { insertFact } from '../src/repositories/memoryFacts.ts';
+import { insertFacts } from '../src/repositories/memoryFacts.ts';
 import type { MemoryFact } from '../src/schemas/memory.ts';
 import type { ApiClient } from './ApiClient.ts';
 import type { useTestServer } from './useTestServer.ts';
@@ -38,20 +37,23 @@ export async function addFact(user: ApiClient, fact: object): Promise<MemoryFact
   return (await user.post('/memory', { category: 'interests', ...fact })).body;
 }
 
-/** Stores the facts "filler 0", "filler 1" and so on, oldest first. */
-export function insertFillerFacts(
+/** Stores the facts "fact 0", "fact 1" and so on, oldest first. */
+export function insertNumberedFacts(
   { pool, clock }: ServerWithFakes,
   userId: string,
   factCount: number,
   overrides: Partial<MemoryFact> = {},
 ): Promise<void> {
-  return runTransaction(pool, async (transaction) => {
-    for (let index = 0; index < factCount; index++) {
-      const createdAt = clock.now().toISOString();
-      const fields = { text: `filler ${index}`, createdAt, updatedAt: createdAt, ...overrides };
-      await insertFact(transaction, userId, createMemoryFact(fields));
-    }
+  const facts = Array.from({ length: factCount }, (_, index) => {
+    const createdAt = clock.now().toISOString();
+    return createMemoryFact({
+      text: `fact ${index}`,
+      createdAt,
+      updatedAt: createdAt,
+      ...overrides,
+    });
   });
+  return insertFacts(pool, userId, facts);
 }
 
 export async function listFactTexts(user: ApiClient): Promise<string[]> {

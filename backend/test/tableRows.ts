@@ -24,6 +24,10 @@ export function selectUserRows(server: PoolOwner, tableName: string, userId: str
   return queryRows(server, 'SELECT * FROM ?? WHERE ?? = ?', [tableName, columnName, userId]);
 }
 
+export async function countUserRows(server: PoolOwner, tableName: string, userId: string) {
+  return (await selectUserRows(server, tableName, userId)).length;
+}
+
 /** The user's rows in every user-owned table, keyed by table name. */
 export async function selectAllUserRows(server: PoolOwner, userId: string) {
   const rowsByTable: Record<string, RowDataPacket[]> = {};
@@ -32,4 +36,9 @@ export async function selectAllUserRows(server: PoolOwner, userId: string) {
     rowsByTable[tableName] = await selectUserRows(server, tableName, userId);
   }
   return rowsByTable;
+}
+
+/** The user's rows in every user-owned table, as one list. */
+export async function listAllUserRows(server: PoolOwner, userId: string) {
+  return Object.values(await selectAllUserRows(server, userId)).flat();
 }

@@ -1,13 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { createReplyTokens } from '../../test/FakeModelClient.ts';
 import { createCompletionFrames, respondWithStream } from '../../test/loopbackModelServer.ts';
-import {
-  CRISIS_TEXT,
-  getRemainingMessageCount,
-  listMessages,
-  openReplyStream,
-  waitUntil,
-} from '../../test/replyHelpers.ts';
+import { CRISIS_TEXT, getRemainingMessageCount, listMessages } from '../../test/messageFixtures.ts';
+import { openReplyStream } from '../../test/runningReplies.ts';
+import { waitUntil } from '../../test/waitUntil.ts';
 import { openRawConnection } from './rawRequest.ts';
 import { PROCESS_TEST_OPTIONS, useServerProcesses } from './serverProcess.ts';
 

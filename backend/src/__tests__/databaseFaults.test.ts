@@ -1,11 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { startDatabaseProxy } from '../../test/databaseProxy.ts';
-import {
-  getRemainingMessageCount,
-  listMessages,
-  openReplyStream,
-  waitUntil,
-} from '../../test/replyHelpers.ts';
+import { getRemainingMessageCount, listMessages } from '../../test/messageFixtures.ts';
+import { openReplyStream } from '../../test/runningReplies.ts';
+import { waitUntil } from '../../test/waitUntil.ts';
 import { PROCESS_TEST_OPTIONS, useServerProcesses } from './serverProcess.ts';
 
 const { databaseConfig, modelServer, startInstance, stallReplies, expireHeartbeats } =

@@ -7,7 +7,7 @@ import {
   respondWithBody,
   respondWithStream,
 } from '../../test/loopbackModelServer.ts';
-import { listMessages } from '../../test/replyHelpers.ts';
+import { listMessages } from '../../test/messageFixtures.ts';
 import { PROCESS_TEST_OPTIONS, useServerProcesses } from './serverProcess.ts';
 
 const { modelServer, startInstance } = await useServerProcesses();

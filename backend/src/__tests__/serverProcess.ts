@@ -5,9 +5,9 @@ import { onTestFinished } from 'vitest';
 import { ApiClient, signUpUser } from '../../test/ApiClient.ts';
 import { Barrier } from '../../test/FakeModelClient.ts';
 import { createCompletionFrames, respondWithStream } from '../../test/loopbackModelServer.ts';
-import { waitUntil } from '../../test/replyHelpers.ts';
 import { useLoopbackModelServer } from '../../test/useLoopbackModelServer.ts';
 import { useTestDatabase } from '../../test/useTestDatabase.ts';
+import { waitUntil } from '../../test/waitUntil.ts';
 
 /** Starting a process takes several seconds on a loaded machine. */
 export const PROCESS_TEST_OPTIONS = { timeout: 120_000 };

@@ -1,12 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import {
-  countUserRows,
-  getRemainingMessageCount,
-  listMessages,
-  openReplyStream,
-  waitUntil,
-} from '../../test/replyHelpers.ts';
-import { selectUserRows } from '../../test/tableRows.ts';
+import { getRemainingMessageCount, listMessages } from '../../test/messageFixtures.ts';
+import { openReplyStream } from '../../test/runningReplies.ts';
+import { countUserRows, selectUserRows } from '../../test/tableRows.ts';
+import { waitUntil } from '../../test/waitUntil.ts';
 import { openRawConnection } from './rawRequest.ts';
 import { PROCESS_TEST_OPTIONS, useServerProcesses } from './serverProcess.ts';
 
@@ -102,6 +98,6 @@ describe('SIGTERM during a reply', PROCESS_TEST_OPTIONS, () => {
     lastBarrier.release();
     await instance.exitCode;
 
-    expect(await countUserRows(pool, 'message_usage', user.id)).toBe(2);
+    expect(await countUserRows({ pool }, 'message_usage', user.id)).toBe(2);
   });
 });

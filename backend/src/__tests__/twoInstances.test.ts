@@ -1,11 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { NURSE_ID } from '../../test/catalogFixtures.ts';
-import {
-  importNurseSalary,
-  listMessages,
-  openReplyStream,
-  waitUntil,
-} from '../../test/replyHelpers.ts';
+import { importNurseSalary, NURSE_ID } from '../../test/catalogFixtures.ts';
+import { listMessages } from '../../test/messageFixtures.ts';
+import { openReplyStream } from '../../test/runningReplies.ts';
+import { waitUntil } from '../../test/waitUntil.ts';
 import { PROCESS_TEST_OPTIONS, useServerProcesses } from './serverProcess.ts';
 
 const { pool, startInstance, stallReplies } = await useServerProcesses();

@@ -72,10 +72,6 @@ export async function insertFacts(
   );
 }
 
-export function insertFact(database: Database, userId: string, fact: MemoryFact): Promise<void> {
-  return insertFacts(database, userId, [fact]);
-}
-
 export async function updateFact(
   database: Database,
   userId: string,

@@ -2,7 +2,7 @@ import { executeStatement, selectRow, type Database } from '../db/queries.ts';
 
 export type UsageKind = 'message' | 'crisis';
 
-export interface Usage {
+interface Usage {
   sendCount: number;
   oldestSentAt: Date | null;
   newestSentAt: Date | null;

@@ -36,32 +36,6 @@ describe('getConnectionOptions', () => {
   });
 });
 
-describe('a failed query', () => {
-  it('has its caller in the stack', async () => {
-    async function selectUnknownColumn() {
-      await selectRow(pool, 'SELECT unknown_column');
-    }
-
-    await expect(selectUnknownColumn()).rejects.toMatchObject({
-      stack: expect.stringContaining('selectUnknownColumn'),
-    });
-  });
-});
-
-describe('runTransaction', () => {
-  it('rolls back when its operation throws', async () => {
-    const rowBefore = await selectRow(pool, SELECT_VERSION);
-
-    const result = runTransaction(pool, async (transaction) => {
-      await executeStatement(transaction, INCREMENT_VERSION);
-      throw new Error('operation failed');
-    });
-
-    await expect(result).rejects.toThrow('operation failed');
-    expect(await selectRow(pool, SELECT_VERSION)).toEqual(rowBefore);
-  });
-});
-
 describe('a full connection queue', () => {
   it('rejects further queries with a connection error', async () => {
     const queries = Array.from({ length: 2_011 }, () => selectRow(pool, 'SELECT 1'));
@@ -84,7 +58,7 @@ describe('a connection that stops answering without closing', () => {
     const { proxy, proxiedPool } = await createProxiedPool();
     const expectedRow = await selectRow(proxiedPool, SELECT_VERSION);
 
-    proxy.silenceConnections();
+    proxy.discardTraffic();
 
     await expect(selectRow(proxiedPool, SELECT_VERSION)).rejects.toSatisfy(isConnectionError);
     expect(await selectRow(proxiedPool, SELECT_VERSION)).toEqual(expectedRow);
@@ -95,7 +69,7 @@ describe('a connection that stops answering without closing', () => {
 
     const result = runTransaction(proxiedPool, async (transaction) => {
       await executeStatement(transaction, INCREMENT_VERSION);
-      proxy.silenceConnections();
+      proxy.discardTraffic();
     });
 
     await expect(result).rejects.toSatisfy(isConnectionError);

@@ -3,8 +3,8 @@ import { requestResetCode, requestSignIn } from '../../../test/accountFixtures.t
 import { ApiClient } from '../../../test/ApiClient.ts';
 import { sendRawBody } from '../../../test/apiOperations.ts';
 import { addFact, sendWithFacts } from '../../../test/memoryFixtures.ts';
-import { waitUntil } from '../../../test/replyHelpers.ts';
 import { useTestServer } from '../../../test/useTestServer.ts';
+import { waitUntil } from '../../../test/waitUntil.ts';
 
 const MARKER = 'zzmarkerzz';
 

@@ -1,6 +1,6 @@
 import { planFactWrite } from '../../domain/memory/planFactWrite.ts';
 import { AppError } from '../../errors.ts';
-import { deleteFacts, insertFact, selectFacts } from '../../repositories/memoryFacts.ts';
+import { deleteFacts, insertFacts, selectFacts } from '../../repositories/memoryFacts.ts';
 import { selectReplacedFacts } from '../../repositories/replacedFacts.ts';
 import { runWithUserLock } from '../../repositories/users.ts';
 import type { Dependencies } from '../dependencies.ts';
@@ -20,7 +20,7 @@ export function undoFacts(
     for (const fact of replacedFacts) {
       const write = planFactWrite(facts, fact);
       if (write.outcome !== 'inserted' || write.replacedFacts.length > 0) continue;
-      await insertFact(transaction, userId, fact);
+      await insertFacts(transaction, userId, [fact]);
       facts.push(fact);
     }
   });

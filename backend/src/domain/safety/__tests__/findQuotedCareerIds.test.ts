@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { ACTOR_ID, ELECTRICIAN_ID, NURSE_ID } from '../../../../test/catalogFixtures.ts';
 import { findQuotedCareerIds } from '../findQuotedCareerIds.ts';
-import { ACTOR_ID, ELECTRICIAN_ID, NURSE_ID, SUPPORTED } from './salaryFixtures.ts';
+import { SUPPORTED } from './salaryFixtures.ts';
 
 describe('findQuotedCareerIds', () => {
   it('lists each quoted career once, in order of first quotation', () => {

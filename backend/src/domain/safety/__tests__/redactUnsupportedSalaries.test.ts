@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { NURSE_ID } from '../../../../test/catalogFixtures.ts';
 import { redactUnsupportedSalaries } from '../redactUnsupportedSalaries.ts';
-import { NURSE_ID, REDACTED_TEXTS, SUPPORTED, UNCHANGED_TEXTS } from './salaryFixtures.ts';
+import { REDACTED_TEXTS, SUPPORTED, UNCHANGED_TEXTS } from './salaryFixtures.ts';
 
 const annualSalary = fc.integer({ min: 20_000, max: 400_000 });
 

@@ -1,8 +1,5 @@
+import { ACTOR_ID, ELECTRICIAN_ID, NURSE_ID } from '../../../../test/catalogFixtures.ts';
 import type { SupportedSalaries } from '../supportedSalaries.ts';
-
-export const NURSE_ID = '29-1141.00';
-export const ELECTRICIAN_ID = '47-2111.00';
-export const ACTOR_ID = '27-2011.00';
 
 export const SUPPORTED: SupportedSalaries = {
   careerFigures: [

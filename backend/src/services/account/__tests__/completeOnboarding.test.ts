@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { insertFillerFacts, listFactTexts } from '../../../../test/memoryFixtures.ts';
+import { insertNumberedFacts, listFactTexts } from '../../../../test/memoryFixtures.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
 
 const server = useTestServer();
@@ -97,7 +97,7 @@ describe('POST /onboarding', () => {
 
   it('rolls back every answer when one exceeds the fact limit', async () => {
     const user = await server.createUser();
-    await insertFillerFacts(server, user.id, 199);
+    await insertNumberedFacts(server, user.id, 199);
 
     const { body } = await user.post('/onboarding', { interests: ['design', 'music'] });
 

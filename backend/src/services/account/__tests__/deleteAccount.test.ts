@@ -4,14 +4,15 @@ import { requestSignIn, signInOnOtherDevice } from '../../../../test/accountFixt
 import { ApiClient, TEST_PASSWORD } from '../../../../test/ApiClient.ts';
 import { createPopulatedUser } from '../../../../test/createPopulatedUser.ts';
 import { HIKING_FACT, startExtraction } from '../../../../test/memoryFixtures.ts';
-import { listTableNames, queryRows, selectAllUserRows } from '../../../../test/tableRows.ts';
+import {
+  listAllUserRows,
+  listTableNames,
+  queryRows,
+  selectAllUserRows,
+} from '../../../../test/tableRows.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
 
 const server = useTestServer();
-
-async function listUserRows(userId) {
-  return Object.values(await selectAllUserRows(server, userId)).flat();
-}
 
 async function listTablesContaining(texts) {
   const tableNames = [];
@@ -39,7 +40,7 @@ describe('DELETE /account', () => {
 
     await user.delete('/account');
 
-    expect(await listUserRows(user.id)).toEqual([]);
+    expect(await listAllUserRows(server, user.id)).toEqual([]);
   });
 
   it('leaves the id, the email and its hash in no column of any table', async () => {
@@ -99,6 +100,6 @@ describe('DELETE /account', () => {
     await user.delete('/account');
     await finishExtraction();
 
-    expect(await listUserRows(user.id)).toEqual([]);
+    expect(await listAllUserRows(server, user.id)).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import type { ApiClient } from '../../../../test/ApiClient.ts';
-import { countUserRows } from '../../../../test/replyHelpers.ts';
+import { countUserRows } from '../../../../test/tableRows.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
 
 const server = useTestServer();
@@ -145,7 +145,7 @@ describe('deleting conversations', () => {
     await user.delete(`/conversations/${deletedId}`);
 
     expect(await listConversationIds(user)).toEqual([keptId]);
-    expect(await countUserRows(server.pool, 'messages', user.id)).toBe(2);
+    expect(await countUserRows(server, 'messages', user.id)).toBe(2);
   });
 
   it('deletes all of one user, archived ones included, and none of another', async () => {
@@ -156,8 +156,8 @@ describe('deleting conversations', () => {
 
     await user.delete('/conversations');
 
-    expect(await countUserRows(server.pool, 'conversations', user.id)).toBe(0);
-    expect(await countUserRows(server.pool, 'messages', user.id)).toBe(0);
+    expect(await countUserRows(server, 'conversations', user.id)).toBe(0);
+    expect(await countUserRows(server, 'messages', user.id)).toBe(0);
     expect(await listConversationIds(otherUser)).toEqual(otherIds);
   });
 });

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DEFAULT_REPLY_TEXT } from '../../../../test/FakeModelClient.ts';
-import { listMessages } from '../../../../test/replyHelpers.ts';
+import { listMessages } from '../../../../test/messageFixtures.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
 import { selectMessageReports } from '../../../repositories/messageReports.ts';
 

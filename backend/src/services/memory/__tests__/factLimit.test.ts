@@ -3,7 +3,7 @@ import {
   addFact,
   getLastReplyPrompt,
   HIKING_FACT,
-  insertFillerFacts,
+  insertNumberedFacts,
   listFactTexts,
   MIN_SALARY_FACT,
   OHIO_FACT,
@@ -19,20 +19,20 @@ describe('with 200 facts', () => {
     const user = await server.createUser();
     await addFact(user, { text: 'design' });
     await sendWithFacts(server, user, 'I need at least $60k', [MIN_SALARY_FACT]);
-    await insertFillerFacts(server, user.id, 198, { source: 'chat' });
+    await insertNumberedFacts(server, user.id, 198, { source: 'chat' });
 
     const { savedFacts } = await sendWithFacts(server, user, 'I love hiking', [HIKING_FACT]);
 
     const texts = await listFactTexts(user);
-    expect(savedFacts.replacedFacts).toMatchObject([{ text: 'filler 0' }]);
-    expect(texts.slice(0, 3)).toEqual(['design', 'earn at least $60,000 a year', 'filler 1']);
+    expect(savedFacts.replacedFacts).toMatchObject([{ text: 'fact 0' }]);
+    expect(texts.slice(0, 3)).toEqual(['design', 'earn at least $60,000 a year', 'fact 1']);
     expect(texts).toHaveLength(200);
   });
 
   it('a manual fact replaces the oldest chat fact', async () => {
     const user = await server.createUser();
     await sendWithFacts(server, user, 'I love hiking', [HIKING_FACT]);
-    await insertFillerFacts(server, user.id, 199);
+    await insertNumberedFacts(server, user.id, 199);
 
     await addFact(user, { text: 'design' });
 
@@ -43,7 +43,7 @@ describe('with 200 facts', () => {
 
   it('an extracted fact is dropped when no chat fact is left', async () => {
     const user = await server.createUser();
-    await insertFillerFacts(server, user.id, 200);
+    await insertNumberedFacts(server, user.id, 200);
 
     const { events } = await sendWithFacts(server, user, 'I love hiking', [HIKING_FACT]);
 
@@ -53,7 +53,7 @@ describe('with 200 facts', () => {
 
   it('an extracted fact does not replace a fact from its own message', async () => {
     const user = await server.createUser();
-    await insertFillerFacts(server, user.id, 199);
+    await insertNumberedFacts(server, user.id, 199);
 
     const { savedFacts } = await sendWithFacts(server, user, 'I love hiking and chess', [
       HIKING_FACT,
@@ -65,7 +65,7 @@ describe('with 200 facts', () => {
 
   it('concurrent manual facts beyond the limit get fact_limit_reached', async () => {
     const user = await server.createUser();
-    await insertFillerFacts(server, user.id, 198);
+    await insertNumberedFacts(server, user.id, 198);
 
     const responses = await Promise.all(
       ['chess', 'golf', 'music', 'design'].map((text) => addFact(user, { text })),
@@ -79,7 +79,7 @@ describe('with 200 facts', () => {
   it('a typed fact can still get a new value', async () => {
     const user = await server.createUser();
     await addFact(user, OHIO_FACT);
-    await insertFillerFacts(server, user.id, 199);
+    await insertNumberedFacts(server, user.id, 199);
 
     expect(await addFact(user, TEXAS_FACT)).toMatchObject(TEXAS_FACT);
   });
@@ -87,7 +87,7 @@ describe('with 200 facts', () => {
   it('the minimum salary is among the 50 facts of the model request', async () => {
     const user = await server.createUser();
     await addFact(user, MIN_SALARY_FACT);
-    await insertFillerFacts(server, user.id, 199, { category: 'goals' });
+    await insertNumberedFacts(server, user.id, 199, { category: 'goals' });
 
     await user.sendInNewConversation('Suggest careers for me');
 

@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { createPopulatedUser } from '../../../../test/createPopulatedUser.ts';
-import { queryRows, selectAllUserRows, selectUserRows } from '../../../../test/tableRows.ts';
+import {
+  listAllUserRows,
+  queryRows,
+  selectAllUserRows,
+  selectUserRows,
+} from '../../../../test/tableRows.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../domain/clock.ts';
 import { markUserDeleted } from '../../../repositories/users.ts';
@@ -8,7 +13,7 @@ import { purgeExpiredData } from '../purgeExpiredData.ts';
 
 const server = useTestServer();
 
-function purgeAfter(elapsedMs) {
+function runPurgeAfter(elapsedMs) {
   server.clock.advanceTime(elapsedMs);
   return purgeExpiredData(server.dependencies);
 }
@@ -22,10 +27,10 @@ describe('purgeExpiredData', () => {
   ])('deletes a row of %s once it has expired, and not before', async (tableName, lifetimeMs) => {
     const user = await createPopulatedUser(server);
 
-    await purgeAfter(lifetimeMs - MINUTE_MS);
+    await runPurgeAfter(lifetimeMs - MINUTE_MS);
     expect(await selectUserRows(server, tableName, user.id)).toHaveLength(1);
 
-    await purgeAfter(2 * MINUTE_MS);
+    await runPurgeAfter(2 * MINUTE_MS);
     expect(await selectUserRows(server, tableName, user.id)).toEqual([]);
   });
 
@@ -33,10 +38,10 @@ describe('purgeExpiredData', () => {
     const user = await server.createUser();
     const conversationPath = `/conversations/${await user.createConversation()}`;
 
-    await purgeAfter(7 * DAY_MS - MINUTE_MS);
+    await runPurgeAfter(7 * DAY_MS - MINUTE_MS);
     expect((await user.get(conversationPath)).status).toBe(200);
 
-    await purgeAfter(2 * MINUTE_MS);
+    await runPurgeAfter(2 * MINUTE_MS);
     expect((await user.get(conversationPath)).status).toBe(404);
   });
 
@@ -47,7 +52,7 @@ describe('purgeExpiredData', () => {
       [...expiredRows, ['test:current', nowMs + HOUR_MS]],
     ]);
 
-    await purgeAfter(MINUTE_MS);
+    await runPurgeAfter(MINUTE_MS);
 
     const rows = await queryRows(server, "SELECT `key` FROM rate_limits WHERE `key` LIKE 'test:%'");
     expect(rows).toEqual([{ key: 'test:current' }]);
@@ -58,7 +63,7 @@ describe('purgeExpiredData', () => {
     const { sessions, password_reset_codes, message_usage, replaced_facts, ...expectedRows } =
       await selectAllUserRows(server, user.id);
 
-    await purgeAfter(1_000 * DAY_MS);
+    await runPurgeAfter(1_000 * DAY_MS);
 
     expect(await selectAllUserRows(server, user.id)).toMatchObject(expectedRows);
   });
@@ -67,8 +72,8 @@ describe('purgeExpiredData', () => {
     const user = await createPopulatedUser(server);
     await markUserDeleted(server.pool, user.id, server.clock.now());
 
-    await purgeAfter(0);
+    await runPurgeAfter(0);
 
-    expect(Object.values(await selectAllUserRows(server, user.id)).flat()).toEqual([]);
+    expect(await listAllUserRows(server, user.id)).toEqual([]);
   });
 });

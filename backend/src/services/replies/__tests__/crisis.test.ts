@@ -1,15 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { createReplyTokens } from '../../../../test/FakeModelClient.ts';
 import {
-  createModelPlan,
-  createModelSuggestion,
   CRISIS_TEXT,
   getRemainingMessageCount,
   insertUsageRows,
   joinDeltas,
   listMessages,
-  startStalledReply,
-} from '../../../../test/replyHelpers.ts';
+} from '../../../../test/messageFixtures.ts';
+import { createModelPlan, createModelSuggestion } from '../../../../test/modelOutputFixtures.ts';
+import { startStalledReply } from '../../../../test/runningReplies.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
 import { SelfHarmFilterError } from '../../../clients/modelClient.ts';
 import { CRISIS_REPLY_CONTENT } from '../../../domain/replies/messages.ts';

@@ -1,9 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import {
-  countUserRows,
-  getRemainingMessageCount,
-  insertUsageRows,
-} from '../../../../test/replyHelpers.ts';
+import { getRemainingMessageCount, insertUsageRows } from '../../../../test/messageFixtures.ts';
+import { countUserRows } from '../../../../test/tableRows.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
 import { HOUR_MS } from '../../../domain/clock.ts';
 
@@ -30,7 +27,7 @@ describe('daily limit', () => {
     const { status, body } = await user.sendInNewConversation('Hello');
 
     expect([status, body.error.code]).toEqual([429, 'daily_limit_reached']);
-    expect(await countUserRows(server.pool, 'messages', user.id)).toBe(0);
+    expect(await countUserRows(server, 'messages', user.id)).toBe(0);
     expect(server.model.replyContexts).toEqual([]);
   });
 
@@ -66,7 +63,7 @@ describe('daily limit', () => {
 
     expect(responses.filter(({ reply }) => reply)).toHaveLength(60);
     expect(responses.filter(({ status }) => status === 429)).toHaveLength(40);
-    expect(await countUserRows(server.pool, 'messages', user.id)).toBe(120);
+    expect(await countUserRows(server, 'messages', user.id)).toBe(120);
   });
 
   it('is not reset by deleting all conversations', async () => {

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import type { ApiClient } from '../../../../test/ApiClient.ts';
 import { NURSE_ID } from '../../../../test/catalogFixtures.ts';
-import { createModelSuggestion, startStalledReply } from '../../../../test/replyHelpers.ts';
+import { createModelSuggestion } from '../../../../test/modelOutputFixtures.ts';
+import { startStalledReply } from '../../../../test/runningReplies.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
 
 const server = useTestServer();

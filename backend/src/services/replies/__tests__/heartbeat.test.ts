@@ -1,7 +1,9 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { DEFAULT_REPLY_TEXT } from '../../../../test/FakeModelClient.ts';
-import { listMessages, startStalledReply, waitUntil } from '../../../../test/replyHelpers.ts';
+import { listMessages } from '../../../../test/messageFixtures.ts';
+import { startStalledReply } from '../../../../test/runningReplies.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
+import { waitUntil } from '../../../../test/waitUntil.ts';
 
 const HEARTBEAT_INTERVAL_MS = 10_000;
 

@@ -1,10 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import {
-  getRemainingMessageCount,
-  listMessages,
-  startStalledReply,
-} from '../../../../test/replyHelpers.ts';
+import { getRemainingMessageCount, listMessages } from '../../../../test/messageFixtures.ts';
+import { startStalledReply } from '../../../../test/runningReplies.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
 
 const server = useTestServer();

@@ -1,14 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { DEFAULT_REPLY_TEXT } from '../../../../test/FakeModelClient.ts';
-import {
-  countUserRows,
-  createModelSuggestion,
-  listMessages,
-  openReplyStream,
-  startStalledReply,
-  waitUntil,
-} from '../../../../test/replyHelpers.ts';
+import { listMessages } from '../../../../test/messageFixtures.ts';
+import { createModelSuggestion } from '../../../../test/modelOutputFixtures.ts';
+import { openReplyStream, startStalledReply } from '../../../../test/runningReplies.ts';
+import { countUserRows } from '../../../../test/tableRows.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
+import { waitUntil } from '../../../../test/waitUntil.ts';
 
 const server = useTestServer();
 
@@ -65,7 +62,7 @@ describe('deleting mid-reply', () => {
 
     expect(events.at(-1).type).toBe('failed');
     for (const table of ['messages', 'memory_facts', 'fit_scores']) {
-      expect(await countUserRows(server.pool, table, user.id), table).toBe(0);
+      expect(await countUserRows(server, table, user.id), table).toBe(0);
     }
   });
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createReplyTokens, DEFAULT_REPLY_TEXT } from '../../../../test/FakeModelClient.ts';
-import { joinDeltas, listMessages } from '../../../../test/replyHelpers.ts';
+import { joinDeltas, listMessages } from '../../../../test/messageFixtures.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
 
 const server = useTestServer();

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { createModelPlan, listMessages } from '../../../../test/replyHelpers.ts';
+import { listMessages } from '../../../../test/messageFixtures.ts';
+import { createModelPlan } from '../../../../test/modelOutputFixtures.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
 
 const server = useTestServer();

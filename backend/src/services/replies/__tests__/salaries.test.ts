@@ -1,12 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { NURSE_ID } from '../../../../test/catalogFixtures.ts';
-import {
-  CASHIER_ID,
-  createModelPlan,
-  createModelSuggestion,
-  importNurseSalary,
-  joinDeltas,
-} from '../../../../test/replyHelpers.ts';
+import { CASHIER_ID, importNurseSalary, NURSE_ID } from '../../../../test/catalogFixtures.ts';
+import { joinDeltas } from '../../../../test/messageFixtures.ts';
+import { createModelPlan, createModelSuggestion } from '../../../../test/modelOutputFixtures.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
 
 const server = useTestServer();
@@ -16,7 +11,7 @@ beforeAll(async () => {
   await server.dependencies.refreshCatalog();
 });
 
-async function askAboutNurse(text = 'Tell me more') {
+async function sendNurseQuestion(text = 'Tell me more') {
   const user = await server.createUser();
   return user.sendInNewConversation(text, { careerIds: [NURSE_ID] });
 }
@@ -25,7 +20,7 @@ describe('an invented salary', () => {
   it('never reaches the client when it is split across chunks', async () => {
     server.model.replySteps = ['{"text":"Nurses earn $25', '0,', '000 a year."}'];
 
-    const { events, reply } = await askAboutNurse();
+    const { events, reply } = await sendNurseQuestion();
 
     expect(joinDeltas(events)).toBe('Nurses earn [no data] a year.');
     expect(reply.text).toBe('Nurses earn [no data] a year.');
@@ -34,7 +29,7 @@ describe('an invented salary', () => {
   it('never reaches the client when the model fails in the middle of it', async () => {
     server.model.replySteps = ['{"text":"Nurses earn $250,0', new Error('reset')];
 
-    const { events } = await askAboutNurse();
+    const { events } = await sendNurseQuestion();
 
     expect(joinDeltas(events)).toBe('Nurses earn ');
   });
@@ -44,7 +39,7 @@ describe('an invented salary', () => {
       suggestions: [createModelSuggestion({ reason: 'It pays $250,000.' })],
     });
 
-    const { reply } = await askAboutNurse();
+    const { reply } = await sendNurseQuestion();
 
     expect(reply.suggestions[0].reason).toBe('It pays [no data].');
   });
@@ -53,7 +48,7 @@ describe('an invented salary', () => {
     const plan = createModelPlan(['Ask for a salary of $250,000', 'Visit', 'Apply', 'Enroll']);
     server.model.setReply({ plan: { ...plan, title: 'Earn $250,000' } });
 
-    const { reply } = await askAboutNurse();
+    const { reply } = await sendNurseQuestion();
 
     expect(reply.plan.title).toBe('Earn [no data]');
     expect(reply.plan.steps[0].text).toBe('Ask for a salary of [no data]');
@@ -65,7 +60,7 @@ describe('an invented salary', () => {
       suggestions: [createModelSuggestion({ reason: `${prefix} $97,550` })],
     });
 
-    const { reply } = await askAboutNurse();
+    const { reply } = await sendNurseQuestion();
 
     expect(reply.suggestions[0].reason).toBe(`${prefix}…`);
   });
@@ -79,7 +74,7 @@ describe('a supported amount', () => {
   ])('reaches the client when it is %s', async (_description, text) => {
     server.model.setReply({ text });
 
-    const { events, reply } = await askAboutNurse('I need at least $60k');
+    const { events, reply } = await sendNurseQuestion('I need at least $60k');
 
     expect(joinDeltas(events)).toBe(text);
     expect(reply.text).toBe(text);
@@ -104,7 +99,7 @@ describe('figure sources', () => {
   it('name a career once, however many of its figures the reply quotes', async () => {
     server.model.setReply({ text: 'Nurses earn $97,550, and the top tenth earn $141,320.' });
 
-    const { reply } = await askAboutNurse();
+    const { reply } = await sendNurseQuestion();
 
     expect(reply.sources).toEqual([
       { careerId: NURSE_ID, title: 'Registered nurse', citation: expect.stringMatching(/^BLS, /) },
@@ -117,7 +112,7 @@ describe('figure sources', () => {
   ])('are empty for a reply with %s', async (_description, text) => {
     server.model.setReply({ text });
 
-    const { reply } = await askAboutNurse();
+    const { reply } = await sendNurseQuestion();
 
     expect(reply.sources).toEqual([]);
   });

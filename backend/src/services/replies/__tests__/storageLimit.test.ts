@@ -4,7 +4,7 @@ import {
   CRISIS_TEXT,
   getRemainingMessageCount,
   listMessages,
-} from '../../../../test/replyHelpers.ts';
+} from '../../../../test/messageFixtures.ts';
 import { useTestServer } from '../../../../test/useTestServer.ts';
 import { DAY_MS } from '../../../domain/clock.ts';
 import { insertMessages } from '../../../repositories/messages.ts';
