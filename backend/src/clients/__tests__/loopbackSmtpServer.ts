@@ -1,43 +1,26 @@
 import { once } from 'node:events';
-import { createServer, type AddressInfo, type Socket } from 'node:net';
-import { createInterface } from 'node:readline';
+import type { AddressInfo } from 'node:net';
+import { text as readText } from 'node:stream/consumers';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
-const DEFAULT_RESPONSES = {
-  EHLO: '250-localhost\r\n250 AUTH PLAIN',
-  AUTH: '235 Authenticated',
-  DATA: '354 Send the message',
-};
+/** Starts an SMTP server for the current test, which accepts any login and records each delivery. */
+export async function startLoopbackSmtpServer(options: SMTPServerOptions = {}) {
+  const deliveries = [];
+  const server = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onAuth: ({ username, password }, _session, callback) =>
+      callback(null, { user: { username, password } }),
+    async onData(stream, { envelope, user }, callback) {
+      deliveries.push({ envelope, login: user, lines: (await readText(stream)).split('\r\n') });
+      callback();
+    },
+    ...options,
+  }).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  onTestFinished(() => void server.close());
 
-/** Starts an SMTP server for the current test. `responses` overrides its answer to a command. */
-export async function startLoopbackSmtpServer(responses: Record<string, string> = {}) {
-  const responsesByCommand = { ...DEFAULT_RESPONSES, ...responses };
-  const sockets: Socket[] = [];
-  const commandLines: string[] = [];
-  const messageLines: string[] = [];
-
-  const server = createServer((socket) => {
-    sockets.push(socket);
-    let isReadingMessage = false;
-    socket.write('220 localhost\r\n');
-    const lines = createInterface({ input: socket, crlfDelay: Infinity });
-    lines.on('error', () => socket.destroy());
-    lines.on('line', (line) => {
-      if (isReadingMessage && line !== '.') return void messageLines.push(line);
-      commandLines.push(line);
-      isReadingMessage = line === 'DATA';
-      socket.write(`${responsesByCommand[line.slice(0, 4)] ?? '250 OK'}\r\n`);
-    });
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => {
-    for (const socket of sockets) socket.destroy();
-    server.close();
-  });
-
-  return {
-    host: `127.0.0.1:${(server.address() as AddressInfo).port}`,
-    commandLines,
-    messageLines,
-  };
+  return { host: `127.0.0.1:${(server.address() as AddressInfo).port}`, deliveries };
 }

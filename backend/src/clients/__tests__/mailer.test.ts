@@ -11,36 +11,38 @@ function createMailer(authority: string) {
 
 describe('createSmtpMailer', () => {
   it('addresses the envelope from MAIL_FROM to the recipient', async () => {
-    const { host, commandLines } = await startLoopbackSmtpServer();
+    const { host, deliveries } = await startLoopbackSmtpServer();
 
     await createMailer(host).sendEmail(EMAIL);
 
-    expect(commandLines.filter((line) => /^(MAIL|RCPT)/.test(line))).toEqual([
-      'MAIL FROM:<no-reply@example.com>',
-      'RCPT TO:<user@example.com>',
-    ]);
+    expect(deliveries[0].envelope).toMatchObject({
+      mailFrom: { address: 'no-reply@example.com' },
+      rcptTo: [{ address: 'user@example.com' }],
+    });
   });
 
   it('delivers the sender name, subject and text', async () => {
-    const { host, messageLines } = await startLoopbackSmtpServer();
+    const { host, deliveries } = await startLoopbackSmtpServer();
 
     await createMailer(host).sendEmail(EMAIL);
 
-    expect(messageLines).toEqual(
+    expect(deliveries[0].lines).toEqual(
       expect.arrayContaining([`From: ${MAIL_FROM}`, 'Subject: Your code', EMAIL.text]),
     );
   });
 
   it('authenticates with the decoded credentials of SMTP_URL', async () => {
-    const { host, commandLines } = await startLoopbackSmtpServer();
+    const { host, deliveries } = await startLoopbackSmtpServer();
 
     await createMailer(`mailer:p%40ss@${host}`).sendEmail(EMAIL);
 
-    expect(commandLines).toContain(`AUTH PLAIN ${btoa('\0mailer\0p@ss')}`);
+    expect(deliveries[0].login).toEqual({ username: 'mailer', password: 'p@ss' });
   });
 
   it('rejects when the server refuses the recipient', async () => {
-    const { host } = await startLoopbackSmtpServer({ RCPT: '550 No such mailbox' });
+    const { host } = await startLoopbackSmtpServer({
+      onRcptTo: (_address, _session, callback) => callback(new Error('No such mailbox')),
+    });
 
     await expect(createMailer(host).sendEmail(EMAIL)).rejects.toMatchObject({ responseCode: 550 });
   });
