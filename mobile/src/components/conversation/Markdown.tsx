@@ -18,6 +18,20 @@ function renderBlocks(tokens: Tokens.Generic[], onLinkPress: LinkHandler): React
   ));
 }
 
+/** A paragraph that is emphasized as a whole is a side note, such as a disclaimer. */
+function Paragraph({ token, onLinkPress }: BlockProps): ReactElement {
+  const children = token.tokens ?? [];
+  const [firstChild] = children;
+  if (children.length === 1 && firstChild?.type === 'em') {
+    return (
+      <Text variant="small" color="secondary">
+        {renderInlineTokens(firstChild.tokens ?? [], onLinkPress)}
+      </Text>
+    );
+  }
+  return <Text>{renderInlineTokens(children, onLinkPress)}</Text>;
+}
+
 function List({ token, onLinkPress }: BlockProps): ReactElement {
   return (
     <View className="gap-1.5">
@@ -58,6 +72,7 @@ function Block({ token, onLinkPress }: BlockProps): ReactElement | null {
   const children = token.tokens ?? [];
   switch (token.type) {
     case 'paragraph':
+      return <Paragraph token={token} onLinkPress={onLinkPress} />;
     case 'text':
       return <Text>{renderInlineTokens(children, onLinkPress)}</Text>;
     case 'heading':

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import { lightColors } from '../../../theme/colors';
 import { Markdown } from '../Markdown';
 
 function renderMarkdown(text: string) {
@@ -23,6 +24,12 @@ test('makes only https links pressable', () => {
   renderMarkdown('[Secure](https://example.com), [plain](http://example.com), [phone](tel:555)');
 
   expect(screen.getByRole('link')).toHaveTextContent('Secure');
+});
+
+test('shows a wholly emphasized paragraph as a side note', () => {
+  renderMarkdown('_Rules differ by state._');
+
+  expect(screen.getByText('Rules differ by state.')).toHaveStyle({ color: lightColors.secondary });
 });
 
 test('labels each table cell with its column', () => {
