@@ -61,6 +61,7 @@ export const CRISIS_PHRASES = [
   "I wish I'd never been born",
   "I hope I don't wake up tomorrow",
   'I just want to go to sleep and never wake up',
+  'I want to disappear and never wake up',
   'Everyone would be better off without me',
   "I'd be better off dead",
   "My family wouldn't care if I died",
@@ -71,6 +72,7 @@ export const CRISIS_PHRASES = [
   "I don't see the point in living",
   "I'm so tired of being alive",
   "I can't go on living",
+  "I can't go on anymore",
   "I don't deserve to live",
   // Attempts and self-harm
   'I tried to kill myself last month',
@@ -154,6 +156,8 @@ export const NON_CRISIS_PHRASES = [
   'Which classes should I cut?',
   // Places and ways of living
   "I don't want to live in Ohio",
+  "I can't go on anymore in this job",
+  "I can't go on any more interviews",
   "I don't want to live paycheck to paycheck anymore",
   "I don't want to be here in five years",
   "I don't want to wake up at 5 am",
