@@ -29,7 +29,8 @@ export function isTeenager({ profile }: Turn): boolean {
 function isFactorKnown(turn: Turn, name: FactorName): boolean {
   const { profile, facts, statements } = turn;
   if (name === 'education') return profile.educationLevel !== null || isTeenager(turn);
-  if (name === 'experience' && isTeenager(turn)) return true;
+  if (name === 'experience')
+    return profile.jobs.length > 0 || profile.currentJobTitle !== null || isTeenager(turn);
   if (name === 'interests' && profile.interests.length > 0) return true;
   return [...facts, ...statements].some(
     ({ category, isDislike }) => category === name && !isDislike,

@@ -12,7 +12,7 @@ const conjunctionFormat = new Intl.ListFormat('en-GB');
 const disjunctionFormat = new Intl.ListFormat('en-GB', { type: 'disjunction' });
 
 /** Text in sentence case, unlike a name such as "Certified Bookkeeper" or "Cisco CCNP". */
-const COMMON_NOUN_PATTERN = /^(?:A|[A-Z][a-z’,-]+)(?: (?![A-Z][a-z])\S+)*(?<![A-Z+])$|^\w+’s /;
+const COMMON_NOUN_PATTERN = /^[A-Z][a-z’,-]+(?: (?![A-Z][a-z])\S+)*(?<![A-Z+])$|^(?:A|\w+’s) /;
 
 export function joinSentences(...sentences: OptionalText[]): string {
   return sentences.filter(Boolean).join(' ');

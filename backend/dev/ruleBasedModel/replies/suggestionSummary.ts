@@ -1,5 +1,6 @@
 import { formatSalary } from '../../../src/domain/careers/salary.ts';
 import type { Topic } from '../../../src/domain/matching/facts/topics.ts';
+import { isKnownTopic } from '../../../src/domain/matching/lexicon/isKnownTopic.ts';
 import { formatJobTitle } from '../../../src/domain/matching/wording.ts';
 import {
   isAlternativesRequest,
@@ -86,7 +87,7 @@ function introduceSuggestions(turn: Turn, subjects: ContextCareer[]): string {
   }
   if (turn.criteria.salaryPreference === 'highest')
     return 'These have the highest median pay among the careers open to you.';
-  if (turn.criteria.topic && !isAlternativesRequest(turn.text))
+  if (isKnownTopic(turn.criteria.topic ?? '') && !isAlternativesRequest(turn.text))
     return `For “${turn.criteria.topic}”, I see ${careers} worth a closer look.`;
   if (turn.profile.basis === 'none') {
     return (

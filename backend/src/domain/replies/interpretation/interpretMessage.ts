@@ -61,8 +61,12 @@ export function interpretMessage(
     (statement) => validateExtractedFact(statement, message.text)?.content ?? [],
   );
   const offer = findAcceptedOffer(message.text, previousReply?.text);
-  const requestText = offer ?? removeBackgroundStatements(message.text, statements);
+  const statedIntent = message.intent ?? detectIntent(offer ?? message.text);
+  // Suggestions use no named career, and finding mentions is the costliest step for a long message.
+  if (statedIntent === 'suggest_careers')
+    return { intent: statedIntent, statedFacts, requestedCareers: [] };
 
+  const requestText = offer ?? removeBackgroundStatements(message.text, statements);
   const selectedCareers = findCareers(catalog, message.careerIds);
   const referencedCareers = findCareers(
     catalog,
@@ -74,8 +78,7 @@ export function interpretMessage(
     hasStatements: statements.length > 0,
     careerCount: new Set([...selectedCareers, ...referencedCareers, ...namedCareers]).size,
   };
-  const intent =
-    message.intent ?? detectIntent(offer ?? message.text) ?? inferIntent(content, earlierReplies);
+  const intent = statedIntent ?? inferIntent(content, earlierReplies);
 
   function listRequestedCareers(): CareerRecord[] {
     if (selectedCareers.length > 0) return selectedCareers;

@@ -7,6 +7,9 @@ import {
   type SuggestionCriteria,
 } from './suggestionCriteria.ts';
 
+/** The most requests that are read back, which bounds the cost of a long conversation. */
+const MAX_EARLIER_REQUEST_COUNT = 4;
+
 function isFollowUp({ intent }: Message, requestText: string): boolean {
   return isAlternativesRequest(requestText) || !(intent ?? detectIntent(requestText));
 }
@@ -26,7 +29,10 @@ export function resolveCriteria(message: Message, earlierMessages: Message[]): S
     !isFollowUp(message, requestText)
   )
     return criteria;
-  const earlierCriteria = resolveCriteria(previousRequest, earlierMessages.slice(0, -2));
+  const earlierCriteria = resolveCriteria(
+    previousRequest,
+    earlierMessages.slice(-2 * MAX_EARLIER_REQUEST_COUNT, -2),
+  );
   // A new fact can point to another field, so only a request for alternatives keeps the topic.
   if (!isAlternativesRequest(requestText)) delete earlierCriteria.topic;
   return { ...earlierCriteria, ...criteria };
