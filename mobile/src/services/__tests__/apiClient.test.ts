@@ -96,20 +96,32 @@ test('probes connectivity when the server is unreachable', async () => {
   expect(NetInfo.refresh).toHaveBeenCalled();
 });
 
-test('keeps a stream open past the timeout, until the session closes', async () => {
-  const { api, fetch, sessionController } = setUpClient(
-    () => new Response('data: {}'),
-    createStreamClient,
-  );
-  await api.POST('/conversations/{id}/messages', {
-    params: { path: { id: '1' } },
-    parseAs: 'stream',
+describe('a stream', () => {
+  async function openStream() {
+    const { api, fetch, sessionController } = setUpClient(
+      () => new Response('data: {}'),
+      createStreamClient,
+    );
+    await api.POST('/conversations/{id}/messages', {
+      params: { path: { id: '1' } },
+      parseAs: 'stream',
+    });
+    return { signal: fetch.mock.lastCall[1].signal, sessionController };
+  }
+
+  test('stays open past the request timeout', async () => {
+    const { signal } = await openStream();
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(signal.aborted).toBe(false);
   });
-  const { signal } = fetch.mock.lastCall[1];
 
-  await jest.advanceTimersByTimeAsync(60_000);
-  expect(signal.aborted).toBe(false);
-  sessionController.abort();
+  test('aborts when the session closes', async () => {
+    const { signal, sessionController } = await openStream();
 
-  expect(signal.aborted).toBe(true);
+    sessionController.abort();
+
+    expect(signal.aborted).toBe(true);
+  });
 });

@@ -23,13 +23,20 @@ test.each([
   expect(screen.queryByText('Saved')).toBeNull();
 });
 
-test('runs the action and hides', async () => {
+test('runs the action when its button is pressed', async () => {
   const onPress = jest.fn();
   await renderToast({ label: 'Undo', onPress });
 
   await pressButton('Undo');
 
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test('hides when its button is pressed', async () => {
+  await renderToast({ label: 'Undo', onPress: jest.fn() });
+
+  await pressButton('Undo');
+
   expect(screen.queryByText('Saved')).toBeNull();
 });
 
