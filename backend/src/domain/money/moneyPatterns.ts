@@ -20,6 +20,8 @@ export const CURRENCY_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'NZD', 'INR', 
 const GAP = String.raw`[ \u00a0\u202f*_]{0,5}`;
 const WORD_START = String.raw`(?<![a-z\d]|\d[.,])`;
 const WORD_END = '(?![a-z])';
+/** The "s" of "the mid-$150Ks". */
+const PLURAL_K = '(?:(?<=k)s)?';
 
 const CURRENCY_CODE = anyOf(...CURRENCY_CODES);
 export const CURRENCY_SIGNS = [...'$£€¥₹₩₱₦₽'];
@@ -40,7 +42,7 @@ const CURRENCY_SUFFIX = anyOf(
 export const AMOUNT_PATTERN = new RegExp(
   anyOf(`(?<prefix>${CURRENCY_PREFIX})${GAP}`, WORD_START) +
     `(?<number>${NUMERAL}|${SPELLED_NUMBER})` +
-    `(?:${GAP}(?<scale>${anyOf(...Object.keys(SCALES))})${WORD_END}(?!-12\\b|\\.[a-z]\\.))?` + // not K-12, M.D.
+    `(?:${GAP}(?<scale>${anyOf(...Object.keys(SCALES))})${PLURAL_K}${WORD_END}(?!-12\\b|\\.[a-z]\\.))?` + // not K-12, M.D.
     `(?:${GAP}(?<suffix>${CURRENCY_SUFFIX})${WORD_END})?`,
   'gi',
 );
@@ -66,4 +68,4 @@ export const RANGE_SEPARATOR_PATTERN = new RegExp(`^${GAP}(?:[-‑–—−]|to)
 export const AND_PATTERN = new RegExp(`^${GAP}and${GAP}$`, 'i');
 export const BETWEEN_PATTERN = new RegExp(`between(?: about| roughly| around)?${GAP}$`, 'i');
 export const US_CURRENCY_PATTERN = /^(?:usd|us|u\.s\.)? ?(?:\$|dollars?|bucks)?$/i;
-export const RETIREMENT_PLAN_PATTERN = /^(?:401 ?k|403 ?b|457 ?b)$/i;
+export const RETIREMENT_PLAN_PATTERN = /^(?:401 ?ks?|403 ?b|457 ?b)$/i;

@@ -13,6 +13,8 @@ export const SUPPORTED: SupportedSalaries = {
 };
 
 export const UNCHANGED_TEXTS = [
+  'Employers that pay well offer 401ks.',
+  'It covers box trucks rated up to 26,000 pounds.',
   // Supplied figures, rounded or converted
   'The median is $97,550.',
   'Nurses earn about $98K, or nearly $100,000.',
@@ -56,6 +58,7 @@ export const REDACTED_TEXTS: [text: string, expected: string][] = [
   ...[
     '$250,000',
     '$250K',
+    '$250Ks',
     '250k',
     '$250000',
     '$ 250 000',

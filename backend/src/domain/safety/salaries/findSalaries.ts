@@ -79,6 +79,7 @@ function isSalary(amount: MoneyAmount, precedingWords: string, followingWords: s
   if (FOLLOWING_CUES.cost.test(followingWords)) return false;
   if (FOLLOWING_CUES.salary.test(followingWords)) return true;
   if (currency === null && isCount(amount, precedingWords, followingWords)) return false;
+  if (currency === 'other' && PRECEDING_CUES.weight.test(precedingWords)) return false;
   if (PRECEDING_CUES.adjacentCost.test(precedingWords)) return false;
   if (PRECEDING_CUES.salary.test(precedingWords)) return true;
   if (PRECEDING_CUES.cost.test(precedingWords) || PRECEDING_CUES.purchase.test(precedingWords))

@@ -70,6 +70,10 @@ export const PRECEDING_CUES = {
   purchase: new RegExp(
     `^(?:an? |the )?${MODIFIER}${MODIFIER}${PURCHASE} (?:is|are)(?: \\w+){0,2}$`,
   ),
+  /** Tells a weight in pounds from money: "trucks rated up to". */
+  weight: new RegExp(
+    `\\b(?:(?:weigh|haul|lift|tow)(?:s|ing)?|rated|(?:truck|vehicle|load)s?)(?: of| at| ${QUALIFIER}){0,2}$`,
+  ),
   count:
     /\b(?:openings|vacancies|employment|employs|workforce|population|enrollment)(?: [a-z]+){0,4}$/,
 };
