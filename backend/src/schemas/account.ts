@@ -18,7 +18,9 @@ const emailSchema = z
   .trim()
   .toLowerCase()
   .max(254, { error: EMAIL_MESSAGE, abort: true })
-  .check(z.email(EMAIL_MESSAGE));
+  .check(z.email({ pattern: z.regexes.html5Email, error: EMAIL_MESSAGE, abort: true }))
+  // The HTML pattern accepts a host without a top-level domain, as in "name@gmail".
+  .refine((email) => /\.[^@]{2,}$/.test(email), EMAIL_MESSAGE);
 
 function createPasswordSchema(minLength: number, tooShortMessage: string): z.ZodString {
   return z

@@ -58,15 +58,24 @@ describe('POST /auth/signup', () => {
     expect(responses.map(({ status }) => status).sort()).toEqual([201, 409, 409, 409]);
   });
 
-  it.each(['', 'no-at-sign', 'two words@example.com', 'a@example.com\r\nBcc: b@example.com'])(
-    'refuses the email %j',
-    async (email) => {
-      const { status, body } = await requestSignUp(email);
+  it('accepts an email with the punctuation that mail servers allow', async () => {
+    const { status } = await requestSignUp("r&d=o'neil+jobs@example.com");
 
-      expect(status).toBe(400);
-      expect(body.error.fieldErrors).toEqual({ email: 'Enter a valid email address.' });
-    },
-  );
+    expect(status).toBe(201);
+  });
+
+  it.each([
+    '',
+    'no-at-sign',
+    'first.last@gmail',
+    'two words@example.com',
+    'a@example.com\r\nBcc: b@example.com',
+  ])('refuses the email %j', async (email) => {
+    const { status, body } = await requestSignUp(email);
+
+    expect(status).toBe(400);
+    expect(body.error.fieldErrors).toEqual({ email: 'Enter a valid email address.' });
+  });
 
   it.each([8, 128])('accepts a password of %i characters', async (length) => {
     const { status } = await requestSignUp(`length${length}@example.com`, 'p'.repeat(length));
