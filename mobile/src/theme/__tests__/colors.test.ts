@@ -11,7 +11,7 @@ function createPairs(foregrounds, backgrounds) {
 
 const TEXT_PAIRS = [
   ...createPairs(
-    ['primary', 'danger', ...tintColors.map(({ foreground }) => foreground)],
+    ['primary', 'secondary', 'danger', ...tintColors.map(({ foreground }) => foreground)],
     SURFACES,
   ),
   ...tintColors.flatMap(({ foreground, background }) =>
