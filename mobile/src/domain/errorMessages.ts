@@ -14,7 +14,7 @@ const MESSAGES_BY_CODE: Record<ErrorCode, string> = {
   email_taken: 'An account with this email already exists.',
   reply_in_progress: 'Wait for the current reply to finish.',
   message_id_conflict: 'This message couldn’t be sent. Send it as a new one.',
-  conversation_limit_reached: 'You have too many chats. Delete some to start a new one.',
+  conversation_limit_reached: 'You have too many chats. Delete some to continue.',
   fact_limit_reached: 'Memory is full. Delete something to add more.',
   plan_limit_reached: `You can keep up to ${limits.PlanList.items.maxItems} plans. Delete one to save another.`,
   plan_step_limit_reached: `A plan can have up to ${limits.PlanDraft.steps.maxItems} steps. Delete one to add another.`,

@@ -73,7 +73,7 @@ export function ComparisonTable({
           <View aria-hidden className="flex-row gap-1.5">
             <Icon icon={CircleCheck} size="inline" color="strongFit" />
             <Text variant="caption" color="secondary" className="flex-1">
-              You already have this education.
+              You have this level of education.
             </Text>
           </View>
         )}
