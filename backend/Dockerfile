@@ -17,4 +17,4 @@ COPY --from=build /app/dist dist
 USER node
 EXPOSE 3000
 # Node is the main process, so it receives SIGTERM and drains running replies.
-CMD ["node", "dist/main.js"]
+CMD ["node", "--max-old-space-size=1024", "dist/main.js"]
