@@ -20,7 +20,9 @@ export function closeOpenMarkers(partialMarkdown: string): string {
 export function parseHttpsLink(href: string): Link | null {
   try {
     const url = new URL(href);
-    return url.protocol === 'https:' ? { href: url.href, host: url.host } : null;
+    // Expo's URL does not convert a host to Punycode, so a look-alike letter could disguise it.
+    const isAsciiHost = /^[\w.:-]+$/.test(url.host);
+    return url.protocol === 'https:' && isAsciiHost ? { href: url.href, host: url.host } : null;
   } catch {
     return null;
   }

@@ -25,6 +25,10 @@ test.each(['http://example.com', 'tel:555', 'metier://profile', '/careers', 'htt
   (href) => expect(parseHttpsLink(href)).toBeNull(),
 );
 
+test('rejects a host with a look-alike letter', () => {
+  expect(parseHttpsLink('https://\u0430pple.example')).toBeNull();
+});
+
 test('reports the real host of a link with a user name', () => {
   expect(parseHttpsLink('https://jobs.example@other.example/a')?.host).toBe('other.example');
 });
