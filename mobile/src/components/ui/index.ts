@@ -26,7 +26,6 @@ export { SearchField } from './fields/SearchField';
 export { TextField } from './fields/TextField';
 
 export { Fade } from './layout/Fade';
-export { Footer } from './layout/Footer';
 export { FormScreen } from './layout/FormScreen';
 export { ScreenList } from './layout/ScreenList';
 export { ScreenScrollView } from './layout/ScreenScrollView';

@@ -11,7 +11,6 @@ import {
   FormTextField,
   PageIntro,
   TextButton,
-  useHardwareBack,
 } from '../../components/ui';
 import type { ConfirmPasswordResetRequest } from '../../generated/api';
 import { limits } from '../../generated/limits';
@@ -19,6 +18,7 @@ import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAuth } from '../../queries/auth';
 import { showErrorToast, showToast } from '../../services/toast';
+import { useBackOverride } from '../shared/useBackOverride';
 
 const CODE_LENGTH = limits.ConfirmPasswordResetRequest.code.maxLength;
 
@@ -37,7 +37,7 @@ export function ResetCodeStep({ email, onBack }: ResetCodeStepProps): ReactEleme
   const { submit, isSubmitting, formError } = useFormSubmit(form, (values) =>
     confirmPasswordReset({ ...values, email }),
   );
-  useHardwareBack(true, onBack);
+  useBackOverride(true, onBack);
 
   async function resendCode(): Promise<void> {
     await requestPasswordReset({ email });

@@ -10,6 +10,10 @@ export function useBackOverride(isEnabled: boolean, onBack: () => void): (() => 
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   useHardwareBack(isEnabled && isFocused, onBack);
-  useEffect(() => navigation.setOptions({ gestureEnabled: !isEnabled }), [isEnabled, navigation]);
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [isEnabled, navigation]);
   return isEnabled ? onBack : undefined;
 }
