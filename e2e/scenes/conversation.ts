@@ -139,6 +139,23 @@ export const CONVERSATION_SEQUENCES: SceneSequence[] = [
     ],
   },
   {
+    name: 'conversation-purged',
+    scenes: [
+      {
+        name: 'expired',
+        async open(context) {
+          const { app, page, user } = context;
+          await startConversation(context);
+          await app.fillField('Message', 'I was thinking');
+          await page.waitForFunction(() => JSON.stringify(localStorage).includes('I was thinking'));
+          await user.delete('/conversations');
+          await page.reload();
+        },
+        expectedText: 'This chat has expired',
+      },
+    ],
+  },
+  {
     name: 'conversation-uncached',
     scenes: createUncachedScenes(`/conversation/${UNKNOWN_UUID}`, ['/conversations']),
   },

@@ -5,6 +5,7 @@ import type { Conversation } from '../generated/api';
 import { useConversation } from '../queries/conversations';
 import {
   findLocalConversation,
+  isEmptyConversation,
   removeLocalConversations,
   updateLocalConversation,
 } from '../stores/localConversations';
@@ -16,6 +17,8 @@ interface OpenConversation extends MessageRows {
   conversationQuery: UseQueryResult<Conversation>;
   /** The conversation was deleted, or the id in the link is malformed. */
   isMissing: boolean;
+  /** Set when the server purged the conversation as empty, while this device holds text for it. */
+  expiredConversation: Conversation | undefined;
 }
 
 /** A conversation and its messages, from the server and from this device. */
@@ -27,14 +30,18 @@ export function useOpenConversation(conversationId: string): OpenConversation {
   const isMissing = [conversationQuery.error, messageRows.messagesQuery.error].some(
     (error) => hasErrorCode(error, 'not_found') || hasErrorCode(error, 'validation_failed'),
   );
+  const orphanedCopy = isMissing ? findLocalConversation(stores, conversationId) : undefined;
+  const expiredConversation =
+    orphanedCopy && isEmptyConversation(orphanedCopy) ? orphanedCopy : undefined;
+  const isDeleted = isMissing && !expiredConversation;
 
   useEffect(() => {
     if (conversationQuery.data) updateLocalConversation(stores, conversationQuery.data);
   }, [conversationQuery.data, stores]);
   useEffect(() => {
-    if (isMissing) removeLocalConversations(stores, (id) => id === conversationId);
-  }, [conversationId, isMissing, stores]);
+    if (isDeleted) removeLocalConversations(stores, (id) => id === conversationId);
+  }, [conversationId, isDeleted, stores]);
 
   const conversation = conversationQuery.data ?? localConversation;
-  return { ...messageRows, conversation, conversationQuery, isMissing };
+  return { ...messageRows, conversation, conversationQuery, isMissing, expiredConversation };
 }

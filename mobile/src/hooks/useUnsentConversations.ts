@@ -3,6 +3,7 @@ import { useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 import type { Conversation } from '../generated/api';
 import { useConversations } from '../queries/conversations';
+import { isEmptyConversation } from '../stores/localConversations';
 import { useSession } from '../stores/sessionContext';
 
 const MAX_PREVIEW_WORD_COUNT = 20;
@@ -44,6 +45,6 @@ export function useUnsentConversations(): Conversation[] {
   listedConversations.forEach(({ id }) => conversationsById.delete(id));
 
   return [...conversationsById.values()]
-    .filter(({ createdAt, lastMessageAt }) => lastMessageAt === createdAt)
+    .filter(isEmptyConversation)
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt));
 }

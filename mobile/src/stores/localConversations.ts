@@ -1,6 +1,10 @@
 import type { Conversation } from '../generated/api';
 import type { UserStores } from './userStores';
 
+export function isEmptyConversation({ createdAt, lastMessageAt }: Conversation): boolean {
+  return lastMessageAt === createdAt;
+}
+
 /** The copy of a conversation that its draft or an outbox entry holds. */
 export function findLocalConversation(
   { draftStore, outboxStore }: UserStores,
@@ -52,4 +56,19 @@ export function removeLocalConversations(
   for (const { conversation, request } of stores.outboxStore.getState().entries) {
     if (isDeleted(conversation.id)) removeLocalMessage(stores, request.id);
   }
+}
+
+/** Turns the unsent messages and the draft of `conversationId` into the draft of `target`. */
+export function moveUnsentText(
+  stores: UserStores,
+  conversationId: string,
+  target: Conversation,
+): void {
+  const { drafts, setDraft } = stores.draftStore.getState();
+  const { entries } = stores.outboxStore.getState();
+  const messageTexts = entries
+    .filter(({ conversation }) => conversation.id === conversationId)
+    .map(({ request }) => request.text);
+  setDraft(target, messageTexts.concat(drafts[conversationId]?.text ?? []).join('\n\n'));
+  removeLocalConversations(stores, (id) => id === conversationId);
 }

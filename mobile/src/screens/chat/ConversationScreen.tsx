@@ -6,12 +6,15 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOpenConversation } from '../../hooks/useOpenConversation';
 import { ConversationView } from '../conversation/ConversationView';
 import { NotFoundScreen } from '../navigation/NotFoundScreen';
+import { ExpiredConversationScreen } from './ExpiredConversationScreen';
 
 export function ConversationScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { conversation, conversationQuery, isMissing, ...messageRows } = useOpenConversation(id);
+  const { conversation, conversationQuery, isMissing, expiredConversation, ...messageRows } =
+    useOpenConversation(id);
   const isOnline = useIsOnline();
 
+  if (expiredConversation) return <ExpiredConversationScreen conversation={expiredConversation} />;
   if (isMissing) return <NotFoundScreen />;
   if (conversation)
     return <ConversationView key={id} conversation={conversation} {...messageRows} />;

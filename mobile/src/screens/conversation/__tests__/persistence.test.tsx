@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createErrorResponse } from '../../../../dev/fakeApi/responses';
 import { pressButton, runAction, typeText } from '../../../../test/actions';
-import { readStorage } from '../../../../test/device';
-import { buildAccount, buildFact, buildPage } from '../../../../test/fixtures';
+import { readStoredText } from '../../../../test/device';
+import { buildAccount, buildConversation, buildFact, buildPage } from '../../../../test/fixtures';
 import { TEST_PASSWORD } from '../../../../test/renderApp';
 import {
   LIST_ROUTE,
@@ -42,10 +42,6 @@ async function renderUnsentMessage(options = {}) {
   return app;
 }
 
-async function readStoredText() {
-  return JSON.stringify(await readStorage());
-}
-
 test('reopens a draft from the chat list after an offline restart', async () => {
   const { restartApp, setOnline } = await renderConversation();
   await typeText('Message', 'I was thinking');
@@ -66,6 +62,22 @@ test('retries an unsent message with the same id after a restart', async () => {
 
   const [firstBody, secondBody] = getSentBodies();
   expect(secondBody).toEqual(firstBody);
+});
+
+test('moves unsent text to a new conversation after the server purged its own', async () => {
+  const { api, restartApp } = await renderUnsentMessage();
+  const newConversation = buildConversation();
+  api.setRoutes({
+    'POST /conversations': () => newConversation,
+    'GET /conversations/{id}': ({ params }) =>
+      params.id === newConversation.id ? newConversation : createErrorResponse(404, 'not_found'),
+  });
+
+  await restartApp('/');
+  await pressButton(/Not sent: I love hiking/);
+  await pressButton('Continue in a new chat');
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('I love hiking\n\nAnd painting');
 });
 
 test('drops the draft and the unsent message with their conversation', async () => {
