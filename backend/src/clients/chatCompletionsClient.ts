@@ -71,13 +71,13 @@ export function createChatCompletionsClient(config: ModelConfig): ModelClient {
   }
 
   return {
-    async *stream(context, signal) {
+    stream(context, signal) {
       const parameters = {
         messages: buildReplyPrompt(context),
         response_format: REPLY_FORMAT,
         stream: true,
       };
-      yield* readContentFragments(await requestCompletion(parameters, signal));
+      return readContentFragments(requestCompletion(parameters, signal));
     },
     async extractFacts(context, signal) {
       const parameters = {

@@ -36,7 +36,7 @@ export async function readContent(body: ResponseBody): Promise<string> {
 }
 
 /** Yields the answer of a streamed completion, and an empty string for each reasoning event. */
-export async function* readContentFragments(body: ResponseBody): AsyncGenerator<string> {
+export async function* readContentFragments(body: Promise<ResponseBody>): AsyncGenerator<string> {
   const removeThinkBlock = createThinkBlockFilter();
   const decodeChunk = createChunkDecoder(MAX_STREAM_LENGTH);
   const pendingEvents: string[] = [];
@@ -56,7 +56,7 @@ export async function* readContentFragments(body: ResponseBody): AsyncGenerator<
     },
   });
 
-  for await (const bytes of body) {
+  for await (const bytes of await body) {
     parser.feed(decodeChunk(bytes));
     for (const data of pendingEvents.splice(0)) {
       const part = parseCompletionPayload(data);

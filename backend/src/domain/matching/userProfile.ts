@@ -74,13 +74,23 @@ export function buildUserProfile(index: MatchingIndex, facts: FactContent[]): Us
   const { interests, traits, skills, studies } = textFacts;
   const jobs = currentJob ? [currentJob, ...textFacts.jobs] : textFacts.jobs;
   const interestVector = interestScores && createInterestVector(interestScores);
-  // On Node 20, a literal that starts with a spread gets a new hidden class on every call, which
-  // slows each of the thousands of property reads in a ranking.
+  // A spread would give profiles changing hidden classes, which deoptimizes every ranking function.
   return {
-    currentCareer,
-    ...typedValues,
-    ...textFacts,
+    ageBand: typedValues.ageBand,
+    region: typedValues.region,
+    minSalary: typedValues.minSalary,
+    maxTrainingMonths: typedValues.maxTrainingMonths,
+    educationLevel,
+    currentJobTitle,
+    interestScores,
+    dislikes: textFacts.dislikes,
+    weaknesses: textFacts.weaknesses,
+    interests,
+    traits,
+    skills,
+    studies,
     jobs,
+    currentCareer,
     assumedEducationLevel: educationLevel ?? assumeEducationLevel(jobs),
     basis: getBasis([...interests, ...traits, ...jobs, ...studies, ...skills], interestVector),
     interestVector,
