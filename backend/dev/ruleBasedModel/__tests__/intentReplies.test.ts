@@ -34,6 +34,18 @@ describe('suggestions', () => {
     );
   });
 
+  it('suggests for a requested trait as it does for a stated one', () => {
+    const statedReply = getReply(SUGGEST, {
+      facts: [{ category: 'personality', text: 'introverted' }],
+    });
+
+    const requestedReply = getReply('What jobs are good for introverts?');
+
+    expect(listCardTitles(requestedReply).toSorted()).toEqual(
+      listCardTitles(statedReply).toSorted(),
+    );
+  });
+
   it('acknowledges both limits', () => {
     const { text } = getReply(SUGGEST, {
       facts: [createTypedFact('minSalary', 60_000), ONE_YEAR_LIMIT],
@@ -168,6 +180,10 @@ describe('comparison', () => {
       'Registered nurse',
       'Nurse practitioner',
     ]);
+  });
+
+  it('does not call a nearly equal salary higher', () => {
+    expect(getReply('electrician vs plumber').text).not.toContain('pays more');
   });
 
   it('recommends a career that is not the current role', () => {

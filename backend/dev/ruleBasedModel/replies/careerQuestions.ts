@@ -1,5 +1,7 @@
-import { normalizeRequest } from '../../../src/domain/replies/interpretation/requestText.ts';
-import { isQuestion } from '../../../src/domain/replies/interpretation/requestText.ts';
+import {
+  isQuestion,
+  normalizeRequest,
+} from '../../../src/domain/replies/interpretation/requestText.ts';
 import type { ContextCareer } from '../../../src/domain/replies/replyContext.ts';
 import { formatEntryRequirement, formatGrowth, formatMedian } from '../figures.ts';
 import { suggestNextStep } from '../nextSteps.ts';
@@ -44,7 +46,7 @@ const QUESTION_TOPICS: QuestionTopic[] = [
   },
   {
     pattern:
-      /\b(pays?|paid|paying|salar(y|ies)|wages?|earn\w*|income|money)\b|\b(whats?|wat|much) (\S+ ){1,5}mak(es?|ing)\b/,
+      /\b(pays?|paid|paying|salar(y|ies)|wages?|earn\w*|income|money)\b|\b(whats?|wat|much) (\S+ ){1,5}mak(es?|ing)\b|\bmake (\$?\d|six fig)/,
     describeCareer: answers.describeSalary,
     summarizeCareer: formatMedian,
   },
@@ -67,7 +69,7 @@ const QUESTION_TOPICS: QuestionTopic[] = [
   },
   {
     pattern:
-      /\b(stress\w*|hours|balance|remote\w*|from home|dangerous|difficult|challenges|(it|job) (hard|boring|fun)|downsides?|cons|worst part)\b/,
+      /\b(stress\w*|hours|balance|remote\w*|from home|dangerous|difficult|challenges|(it|job) (hard|boring|fun)|downsides?|cons|worst part)\b(?! to (get|break|become))/,
     describeCareer: answers.describeConditions,
     summaryIntroduction:
       'I have no data on hours, stress or remote work, but a typical task gives a clue:',

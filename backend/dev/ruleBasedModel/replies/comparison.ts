@@ -22,6 +22,12 @@ import {
 
 const MAX_ADVANTAGE_COUNT = 2;
 const MIN_GROWTH_DIFFERENCE_PERCENT = 2;
+const MIN_SALARY_DIFFERENCE_RATIO = 0.05;
+
+function hasHigherSalary({ salary }: ContextCareer, other: ContextCareer): boolean {
+  const difference = getMedianDifference(other.salary, salary) ?? 0;
+  return difference >= MIN_SALARY_DIFFERENCE_RATIO * other.salary.median;
+}
 
 function listComparedCareers(turn: Turn): ContextCareer[] {
   if (turn.careers.length <= 2) return turn.careers;
@@ -40,7 +46,7 @@ function describeCareer(turn: Turn, subject: ContextCareer): string {
 /** Where `subject` beats `other`: "pays more and is growing faster". Empty when it does not. */
 function describeAdvantages(subject: ContextCareer, other: ContextCareer): string {
   const advantages = [
-    (getMedianDifference(other.salary, subject.salary) ?? 0) > 0 && 'pays more',
+    hasHigherSalary(subject, other) && 'pays more',
     subject.assessment.trainingMonths < other.assessment.trainingMonths && 'takes less training',
     subject.career.figures.growthPercent - other.career.figures.growthPercent >=
       MIN_GROWTH_DIFFERENCE_PERCENT && 'has the better outlook',
@@ -48,14 +54,15 @@ function describeAdvantages(subject: ContextCareer, other: ContextCareer): strin
   return joinWithAnd(advantages.slice(0, MAX_ADVANTAGE_COUNT));
 }
 
-/** Fewest broken limits first, then best fit, least training and highest salary. */
+/** Fewest broken limits first, then best fit, least training, highest salary and best outlook. */
 function rankOptions(options: ContextCareer[]): ContextCareer[] {
   return options.toSorted(
     (first, second) =>
       first.assessment.brokenLimits.length - second.assessment.brokenLimits.length ||
       getFitScore(second) - getFitScore(first) ||
       first.assessment.trainingMonths - second.assessment.trainingMonths ||
-      (getMedianDifference(first.salary, second.salary) ?? 0),
+      Number(hasHigherSalary(second, first)) - Number(hasHigherSalary(first, second)) ||
+      second.career.figures.growthPercent - first.career.figures.growthPercent,
   );
 }
 

@@ -27,6 +27,10 @@ const OPENINGS: [RegExp, string][] = [
     /\bstart(ing)? over\b/,
     'Change either your role or your industry, not both at once, and most of your experience comes with you.',
   ],
+  [
+    /\b(remote(ly)?|from home|wfh)\b/,
+    'I have no data on which jobs are remote, but work done at a computer most often is.',
+  ],
   [/\b(dont know|dunno|idk|no idea|no clue|not sure)\b/, 'Not knowing is a normal place to start.'],
 ];
 
@@ -113,7 +117,9 @@ function introduceSuggestions(turn: Turn, subjects: ContextCareer[]): string {
 function acknowledgeCriteria({ criteria }: Turn): OptionalText {
   const { maxEducationLevel, maxTrainingMonths, salaryPreference, prefersLowAiExposure } = criteria;
   const phrases = [
+    criteria.trait && `tends to suit ${criteria.trait} people`,
     salaryPreference && SALARY_PHRASES[salaryPreference],
+    criteria.prefersFastGrowth && 'is growing fast',
     prefersLowAiExposure && 'is less exposed to AI',
     maxEducationLevel &&
       `doesn’t usually need ${maxEducationLevel === 'bachelor' ? 'graduate school' : 'a degree'}`,

@@ -90,10 +90,20 @@ const REGION_CODES_BY_NAME = new Map([
   ...Object.entries(REGION_ALIASES),
 ]);
 
+const STATE_MENTION_PATTERN = new RegExp(
+  `\\bin (${Object.values(US_STATE_NAMES).join('|')})\\b(?!,? d\\.?c\\b)`,
+  'i',
+);
+
 export function findRegionCode(name: string): string | null {
   return REGION_CODES_BY_NAME.get(name.trim().toLowerCase().replace(/^the /, '')) ?? null;
 }
 
 export function getRegionName(regionCode: string): string {
   return REGION_NAMES[regionCode] ?? regionCode;
+}
+
+/** `US-TX` for "What do nurses earn in Texas?". */
+export function findMentionedState(text: string): string | null {
+  return findRegionCode(STATE_MENTION_PATTERN.exec(text)?.[1] ?? '');
 }

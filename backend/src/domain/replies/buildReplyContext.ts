@@ -10,8 +10,10 @@ import { buildUserProfile } from '../matching/userProfile.ts';
 import { createUntypedFactContent } from '../memory/factContent.ts';
 import { isConflictingFact, isDuplicateFact } from '../memory/planFactWrite.ts';
 import { selectContextFacts } from '../memory/selectContextFacts.ts';
+import { findMentionedState } from '../regions/regions.ts';
 import { interpretMessage } from './interpretation/interpretMessage.ts';
 import { resolveCriteria } from './interpretation/resolveCriteria.ts';
+import type { SuggestionCriteria } from './interpretation/suggestionCriteria.ts';
 import type { ContextCareer, ReplyContext, SalaryDifference } from './replyContext.ts';
 import { selectContextCareers } from './selection/selectContextCareers.ts';
 
@@ -30,6 +32,14 @@ export interface ReplyInput {
 function applyStatedFact(facts: FactContent[], statedFact: FactContent): FactContent[] {
   if (facts.some((fact) => isDuplicateFact(fact, statedFact))) return facts;
   return [...facts.filter((fact) => !isConflictingFact(fact, statedFact)), statedFact];
+}
+
+/** A requested topic or trait steers one selection only, and changes no fit factor. */
+function listCriteriaFacts({ topic, trait }: SuggestionCriteria): FactContent[] {
+  return [
+    ...(topic ? [createUntypedFactContent('interests', topic)] : []),
+    ...(trait ? [createUntypedFactContent('personality', trait)] : []),
+  ];
 }
 
 function listSalaryDifferences(careers: ContextCareer[]): SalaryDifference[] {
@@ -60,31 +70,31 @@ export function buildReplyContext(input: ReplyInput): ReplyContext {
   const knownFacts = interpretation.statedFacts.reduce(applyStatedFact, facts);
   const profile = buildUserProfile(catalog.matchingIndex, knownFacts);
 
-  // A requested topic steers this selection only. It is not a fact, so it changes no fit factor.
-  const topicFact =
-    intent === 'suggest_careers' && criteria.topic
-      ? createUntypedFactContent('interests', criteria.topic)
-      : null;
+  const criteriaFacts = intent === 'suggest_careers' ? listCriteriaFacts(criteria) : [];
   const selection = selectContextCareers({
     ...interpretation,
-    statedFacts: interpretation.statedFacts.concat(topicFact ?? []),
+    statedFacts: interpretation.statedFacts.concat(criteriaFacts),
     catalog,
     counselor,
-    profile: topicFact
-      ? buildUserProfile(catalog.matchingIndex, [...knownFacts, topicFact])
-      : profile,
+    profile:
+      criteriaFacts.length > 0
+        ? buildUserProfile(catalog.matchingIndex, [...knownFacts, ...criteriaFacts])
+        : profile,
     criteria,
     earlierReplies,
     plan,
     messageText: userMessage.text,
   });
+  // Cards and limits use the user's own region, so only a request without cards can name another.
+  const requestedState =
+    intent === null || intent === 'compare_careers' ? findMentionedState(userMessage.text) : null;
   const careers = selection.careers.map(({ career, relation }) => {
     const assessment = assessFit(catalog.matchingIndex, profile, career);
     return {
       career,
       relation,
       userJobTitle: career === profile.currentCareer ? (profile.jobs[0]?.label ?? null) : null,
-      salary: getRegionalSalary(career, profile.region),
+      salary: getRegionalSalary(career, requestedState ?? profile.region),
       assessment,
       currentFitScore:
         findCurrentFitScore(fitScores, career.id, assessment.factors)?.fitScore ?? null,

@@ -29,7 +29,7 @@ const NON_STATEMENT_PATTERN = new RegExp(
 const EMBEDDING_PATTERN = new RegExp(
   `\\b${anyOf(
     '(?<!to |^(?=do$)(?!))do|did|am|was|have|can|could|would|should|will|might',
-    'if|whether|unless|when|once|until|suppose|assuming|imagine|pretend|wish',
+    'if|whether|unless|when|once|until|suppose|assuming|imagine|pretend|wish|(?<!not )forget',
     'what|which|where|how|something|anything|things?',
     'says?|said|thinks|(?:not|you|they|people) think|not (?:sure|like|that)',
   )}(?: that)?$`,

@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { createMemoryFact } from '../../../../evals/model/replyInput.ts';
-import { ELECTRICIAN_ID } from '../../../../test/catalogFixtures.ts';
+import {
+  createImportedCatalog,
+  ELECTRICIAN_ID,
+  OHIO_NURSE_SALARY,
+} from '../../../../test/catalogFixtures.ts';
 import { createReplyContext, createTestMessage } from '../../../../test/createReplyContext.ts';
+import { createCatalog } from '../../careers/catalog.ts';
+import { getGrowthOutlook } from '../../careers/growth.ts';
 
 const NURSE_FACTS = [
   createMemoryFact({
@@ -34,6 +40,18 @@ describe('buildReplyContext', () => {
     expect(buildContext('I need at least $90k. Suggest careers', { facts }).profile.minSalary).toBe(
       90_000,
     );
+  });
+
+  it('supplies the salary of the state that a question names', async () => {
+    const catalog = createCatalog(await createImportedCatalog(), []);
+
+    const { careers } = buildContext('what do nurses earn in ohio?', { catalog });
+
+    expect(careers[0].salary).toMatchObject({ region: 'US-OH', ...OHIO_NURSE_SALARY });
+  });
+
+  it('does not apply a fact that the user asks to forget', () => {
+    expect(buildContext('forget that I like cooking').profile.interests).toEqual([]);
   });
 
   it('supplies the salary difference of a comparison', () => {
@@ -116,6 +134,14 @@ describe('careers for suggestions', () => {
     const counselor = { ...buildContext('Hello').counselor, categories: ['technology'] };
 
     expect(buildContext('what jobs are safe from AI', { counselor }).careers).toHaveLength(5);
+  });
+
+  it('keeps to fast-growing careers on request', () => {
+    const context = buildContext('I love cooking. what are the fastest growing jobs?');
+
+    expect(
+      listDistinctValues(context, ({ career }) => getGrowthOutlook(career.figures.growthPercent)),
+    ).toEqual(['fast_growing']);
   });
 
   it('keeps to the field of a specialist', () => {

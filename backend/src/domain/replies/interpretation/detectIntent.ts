@@ -24,7 +24,7 @@ const INTENT_PATTERNS: [MessageIntent, RegExp[]][] = [
     [
       /\b(sugg?est|recc?omm?end|(show|find|give) me|brainstorm|explore) (\S+ ){0,4}(carr?ee?rs?|jobs?|roles?|paths?|options|ideas|something)\b/,
       /\b(career|job|any|some|more|other) (ideas|suggestions|options|recommendations)\b(?! (for|on|about) (?!me\b))/,
-      /\b(what|which|any|other|good|best|paying) (\S+ ){0,3}(carr?ee?rs|jobs|professions)\b/,
+      /\b(what|which|any|other|good|best|paying|growing|demand) (\S+ ){0,3}(carr?ee?rs|jobs|professions)\b/,
       /^(\S+ ){0,2}(careers|jobs|something|anything) (in|with|without|for|that|where|like|working|involving|similar)\b/,
       /\b(what|which) (\S+ ){0,2}(career|job|work|field|trade)( path)? (should|would|could|can|might|fits|suits|pays|is (right|best|good))\b/,
       /\b(whats|what is|is there) (an?|the|any) (\S+ ){0,2}(job|career) (that|where)\b/,

@@ -10,19 +10,24 @@ export type SalaryPreference = 'high' | 'higher' | 'highest';
 export interface SuggestionCriteria {
   /** "healthcare" for "Suggest careers in healthcare". */
   topic?: string;
+  /** "introverted" for "What jobs are good for introverts?". */
+  trait?: string;
   maxEducationLevel?: EducationLevel;
   maxTrainingMonths?: number;
   salaryPreference?: SalaryPreference;
   prefersLowAiExposure?: true;
+  prefersFastGrowth?: true;
 }
 
 const SHORT_TRAINING_MONTHS = 12;
 
 const TOPIC_PATTERNS = [
   /\b(?:careers?|jobs?|roles?|something|anything|do|to work) (?:in|with|like|involv\w+|(?:related|similar) to|(?:that )?uses?|(?:that )?work(?:ing)? with|for (?:someone|people) who|where (?:i|you|u)(?: can| get to)?) (?:an? )?([^.,;?!]{2,60}?)(?= that | without | degree| a lot|[.,;?!]|$)/,
-  /\b(?:what|which|suggest|recommend|any|some) (?!other|more|good|new|different|some|me|about)(\w+) (?:careers|jobs)\b/,
+  /\b(?:what|which|about|suggest|recommend|any|some) (?!other|more|good|new|different|some|me|about)(\w+) (?:careers|jobs)\b/,
   /\bhow can i (?:work with )?(help \w+|\w+)/,
 ];
+const TRAIT_PATTERN =
+  /\b(?:for|suits?) (?:an? )?((?:intro|extr[oa])vert|(?:shy|quiet|creative|outgoing|organized|analytical)(?= (?:people|person)))/;
 /** "I don't want to work with kids" requests no topic. */
 const REFUSAL_PATTERN = /\b(?:(?:dont|not|never) (?:want|like)|hate) (?:(?! but )[^.,;?!])*/g;
 
@@ -64,6 +69,8 @@ const SHORT_TRAINING_PATTERN =
   /\b(short(er)?|quick|fast|little|less|minimal|(without|not) (much|a lot of)) (training|school(ing)?|program|course)|\bquick to (get into|learn|start)\b/;
 const LOW_AI_EXPOSURE_PATTERN =
   /\b((safer?|safest|protected) from (ai|automation|robots)|(ai|automation|future)[- ]proof|(ai|robots) (cant|wont) (replace|take|do)|wont (be|get) (replaced|automated))\b/;
+const FAST_GROWTH_PATTERN =
+  /\b(fast(est)?[- ]growing|growing (the )?fast(est)?|in[- ](high )?demand)\b/;
 const ALTERNATIVES_PATTERN =
   /\b((what|anything|something) else(?! (should|do|i) )|(more|other|different) (careers|jobs|roles|ideas|options|suggestions|ones)|others\W*$|none of)|^(show me |any )?(more|other|another|different)( please| pls)?\W*$|\b(not|dont (like|want)|hate) (the (first|second|third|last)|those|these|them|any of)\b/;
 
@@ -84,15 +91,18 @@ function findMaxTrainingMonths(text: string): number | null {
 export function detectSuggestionCriteria(messageText: string): SuggestionCriteria {
   const text = normalizeRequest(messageText);
   const topic = findTopic(text);
+  const trait = TRAIT_PATTERN.exec(text)?.[1]?.replace(/vert$/, 'verted');
   const maxEducationLevel = EDUCATION_CAP_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
   const maxTrainingMonths = findMaxTrainingMonths(text);
   const salaryPreference = SALARY_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
   return {
     ...(topic && { topic }),
+    ...(trait && { trait }),
     ...(maxEducationLevel && { maxEducationLevel }),
     ...(maxTrainingMonths !== null && { maxTrainingMonths }),
     ...(salaryPreference && { salaryPreference }),
     ...(LOW_AI_EXPOSURE_PATTERN.test(text) && { prefersLowAiExposure: true }),
+    ...(FAST_GROWTH_PATTERN.test(text) && { prefersFastGrowth: true }),
   };
 }
 

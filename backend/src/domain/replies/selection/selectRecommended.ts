@@ -2,6 +2,7 @@ import type { CareerCategory } from '../../../schemas/careerEnums.ts';
 import type { CareerRecord } from '../../../schemas/catalog.ts';
 import { MAX_CONTEXT_CAREER_COUNT } from '../../../schemas/messages.ts';
 import { compareEducationLevels } from '../../careers/education.ts';
+import { getGrowthOutlook } from '../../careers/growth.ts';
 import { getAnnualMedian } from '../../careers/salary.ts';
 import { getMaxStrength, MIN_MATCH_STRENGTH } from '../../matching/facts/topics.ts';
 import type { CareerEntry } from '../../matching/matchingIndex.ts';
@@ -47,6 +48,8 @@ function createCriteriaFilter(
     (!prefersLowAiExposure ||
       career.figures.aiExposure === 'low' ||
       career.figures.aiExposure === 'moderate') &&
+    (!criteria.prefersFastGrowth ||
+      getGrowthOutlook(career.figures.growthPercent) === 'fast_growing') &&
     !excludedIds.includes(career.id);
 }
 

@@ -48,6 +48,8 @@ describe('parseStatements', () => {
   it.each([
     ['I hate sales', 'hates sales'],
     ["I don't like sales anymore", 'dislikes sales'],
+    ['not sales please', 'not interested in sales'],
+    ['no sales jobs', 'not interested in sales'],
     ['not into math', 'not interested in math'],
     ['i dont want to work in retail', 'not interested in retail'],
     ["I don't want a desk job", 'does not want a desk job'],

@@ -9,6 +9,8 @@ function parseTypedValues(message: string) {
 describe('parseStatements with typed statements', () => {
   it.each([
     'I was laid off after 15 years as a retail manager, no degree, I need at least $60k and can study for a year',
+    'I was laid off from my retail manager job after 15 years. No degree. I need at least $60k and can study for a year.',
+    'I lost my job as a retail manager after 15 years. No degree. I need at least $60k and can study for a year.',
     'Retail manager, 15 years, no degree. $60,000 minimum, 12 months to train',
     "I'm a retail manager with 15 years of experience and no degree. I need $60,000 and have 12 months to retrain.",
     "I was a retail manager for fifteen years and just got laid off. I never went to college. I can't go below 60k and could spend up to a year on training",

@@ -1,3 +1,4 @@
+import { isKnownTopic } from '../../matching/lexicon/isKnownTopic.ts';
 import { anyOf } from '../../text/anyOf.ts';
 import {
   createRule,
@@ -52,4 +53,12 @@ const DISLIKES = {
 export const INTEREST_RULES = [
   ...Object.entries(LIKES).map(([noteVerb, verb]) => createInterestRule(verb, noteVerb, false)),
   ...Object.entries(DISLIKES).map(([noteVerb, verb]) => createInterestRule(verb, noteVerb, true)),
+  // "Not sales, please" and "no sales jobs", but not "no kids".
+  createRule(
+    '(?:not|nothing in|no(?= .* jobs$)) (?<topic>.+?)(?: jobs)?(?: please)?',
+    ({ topic = '' }) =>
+      isKnownTopic(topic)
+        ? { category: 'interests', text: `not interested in ${formatItem(topic)}`, isDislike: true }
+        : null,
+  ),
 ];

@@ -75,6 +75,11 @@ export const JOB_RULES = [
     `${LEFT_JOB}(?: after ${DURATION})?(?: working)? as an? ${TITLE}${DETAILS}`,
     describeCurrentJob,
   ),
+  createRule(`${LEFT_JOB} as an? ${TITLE} after ${DURATION}${DETAILS}`, describeCurrentJob),
+  createRule(
+    `(?:${LOST_JOB} from|lost|quit|left) my ${TITLE} (?:job|position|role)(?: after ${DURATION})?${DETAILS}`,
+    requireJobTitle(describeCurrentJob),
+  ),
   createRule(`was an? ${TITLE}${TENURE}`, requireJobTitle(describePastJob)),
   createRule(`(?:worked|was working)${WORKPLACE} as an? ${TITLE}${TENURE}`, describePastJob),
   createRule(

@@ -5,7 +5,7 @@ import { DURATION, parseMonths } from './duration.ts';
 import type { Groups } from './statementRule.ts';
 
 const PREPOSITION =
-  '(?:at|in|on|of|for|from|with|to|since|until|before|by|as|an?|the|my|last|this)';
+  '(?:at|in|on|of|for|from|with|to|since|until|before|after|by|as|an?|the|my|last|this)';
 /** A word can start with digits, as in "5th grade teacher". */
 const NOUN_PHRASE_WORD = `(?!(?:${PREPOSITION}|here|\\d+(?:yrs?|yo|[mf]))\\b(?!-))\\d{0,2}[a-z][\\w'/-]{0,18}`;
 export const NOUN_PHRASE = `${NOUN_PHRASE_WORD}(?: ${NOUN_PHRASE_WORD}){0,4}?`;
