@@ -42,4 +42,7 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // With a cold cache, the first test of a file transforms the whole app.
   testTimeout: 240_000,
+  maxWorkers: '100%',
+  // A worker retains the modules of each file that it ran, and would exhaust its heap.
+  workerIdleMemoryLimit: '1GB',
 };
