@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import { defineSceneTests } from '../support/defineSceneTests.ts';
 
 async function listSevereViolations(page: Page) {
@@ -15,7 +15,12 @@ async function listSevereViolations(page: Page) {
     );
 }
 
-// Dark mode renders the same elements, and the app's theme tests check its contrast.
-defineSceneTests('has no serious or critical axe violation', async (page, { name }) => {
-  expect.soft(await listSevereViolations(page), name).toEqual([]);
-});
+// Each scheme has its own tests, because Chromium can drop the change event on a live page.
+for (const colorScheme of ['light', 'dark'] as const) {
+  test.describe(`${colorScheme} mode`, () => {
+    test.use({ colorScheme });
+    defineSceneTests('has no serious or critical axe violation', async (page, { name }) => {
+      expect.soft(await listSevereViolations(page), name).toEqual([]);
+    });
+  });
+}
